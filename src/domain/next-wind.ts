@@ -1,0 +1,76 @@
+import { commonestAgreement, type Agreement } from './agreement';
+import type { ComparedHour } from './comparison';
+import { medianDirection } from './direction';
+import { knownGust, type ForecastPoint } from './forecast';
+import { HOUR } from './lake-time';
+import type { LakeId } from './lakes';
+import { runsOf } from './lists';
+import { isDaylightHour } from './sun';
+import { gustLevel, isUsable } from './wind-strength';
+
+export interface NextWind {
+  /**
+   * `wind` is a run of usable daylight hours, and `storm` such a run with storm gusts.
+   * Without a run, `peak` is the strongest daylight hour.
+   */
+  kind: 'wind' | 'storm' | 'peak';
+  start: number;
+  /** The end of the last hour. */
+  end: number;
+  minKn: number;
+  maxKn: number;
+  gustKn: number | null;
+  dirDeg: number | null;
+  agreement: Agreement;
+  /** The models with data in these hours, and how many of them reach usable wind. */
+  modelCount: number;
+  usableCount: number;
+}
+
+type Hours = [ComparedHour, ...ComparedHour[]];
+
+const SHORTEST_RUN_HOURS = 2;
+
+function countModels(hours: Hours, counts: (point: ForecastPoint) => boolean): number {
+  return hours[0].points.filter((_, model) =>
+    hours.some(({ points }) => {
+      const point = points[model];
+      return point ? counts(point) : false;
+    }),
+  ).length;
+}
+
+function summarise(hours: Hours): Omit<NextWind, 'kind'> {
+  const medians = hours.flatMap(({ median }) => median ?? []);
+  const speeds = medians.map(({ windKn }) => windKn);
+  const gusts = medians.flatMap((point) => knownGust(point) ?? []);
+  return {
+    start: hours[0].time,
+    end: hours[0].time + hours.length * HOUR,
+    minKn: Math.min(...speeds),
+    maxKn: Math.max(...speeds),
+    gustKn: gusts.length > 0 ? Math.max(...gusts) : null,
+    dirDeg: medianDirection(medians.flatMap(({ dirDeg }) => dirDeg ?? [])),
+    agreement: commonestAgreement(hours.map(({ agreement }) => agreement)),
+    modelCount: countModels(hours, () => true),
+    usableCount: countModels(hours, ({ windKn }) => isUsable(windKn)),
+  };
+}
+
+/** Null when no daylight hour has data. */
+export function findNextWind(lakeId: LakeId, hours: readonly ComparedHour[]): NextWind | null {
+  const daytimeKn = ({ time, median }: ComparedHour): number =>
+    median && isDaylightHour(lakeId, time) ? median.windKn : -Infinity;
+
+  const run = runsOf(hours, (hour) => isUsable(daytimeKn(hour))).find(
+    ({ key: usable, items }) => usable && items.length >= SHORTEST_RUN_HOURS,
+  );
+  if (run) {
+    const summary = summarise(run.items);
+    return { kind: gustLevel(summary.gustKn) === 'storm' ? 'storm' : 'wind', ...summary };
+  }
+
+  const strongestKn = Math.max(0, ...hours.map((hour) => daytimeKn(hour)));
+  const peak = hours.find((hour) => daytimeKn(hour) === strongestKn);
+  return peak ? { kind: 'peak', ...summarise([peak]) } : null;
+}
