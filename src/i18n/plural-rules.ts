@@ -1,0 +1,1 @@
+// eslint-disable-next-line unicorn/no-empty-file -- only Hermes lacks Intl.PluralRules
