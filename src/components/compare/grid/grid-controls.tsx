@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ComparedHour } from '@/domain/comparison';
+import { lakeHour } from '@/domain/lake-time';
+import { runsOf } from '@/domain/lists';
+import { useLocale } from '@/hooks/use-locale';
+
+import type { Quantity } from './grid-sizes';
+import { layout } from '../../ui/layout';
+import { Segmented } from '../../ui/segmented';
+
+interface GridControlsProps {
+  hours: ComparedHour[];
+  firstTime: number;
+  quantity: Quantity;
+  onQuantity: (quantity: Quantity) => void;
+  onJump: (index: number) => void;
+}
+
+/** A jump skips the small hours. */
+const MORNING = 8;
+
+export function GridControls({
+  hours,
+  firstTime,
+  quantity,
+  onQuantity,
+  onJump,
+}: GridControlsProps): ReactNode {
+  const { t, format } = useLocale();
+  const days = runsOf(hours, ({ time }) => lakeHour(time).weekday);
+
+  function jumpToDay(weekday: number): void {
+    const day = days.find(({ key }) => key === weekday);
+    if (!day) return;
+    const morning = day.items.findIndex(({ time }) => lakeHour(time).hour === MORNING);
+    onJump(day.start === 0 ? 0 : day.start + Math.max(morning, 0));
+  }
+
+  return (
+    <View style={layout.wrap}>
+      <Segmented<Quantity>
+        label={t('compare.show')}
+        options={['wind', 'gusts']}
+        nameOf={(option) => t(`wind.${option}`)}
+        value={quantity}
+        onChange={onQuantity}
+        style={layout.grow}
+      />
+      <Segmented
+        label={t('compare.day')}
+        options={days.map(({ key }) => key)}
+        nameOf={(weekday) =>
+          weekday === days[0]?.key ? t('compare.today') : format.shortWeekday(weekday)
+        }
+        value={lakeHour(firstTime).weekday}
+        onChange={jumpToDay}
+        style={layout.grow}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { useRef, useState, type ComponentProps } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { clamp } from '@/domain/numbers';
+
+import type { SideScrollRef } from '../../ui/side-scroll';
+
+interface ColumnScroll {
+  /** The first column of which most is in view. */
+  first: number;
+  scrollProps: ComponentProps<typeof ScrollView>;
+  jumpTo: (column: number) => void;
+  /** Scrolls only if the column is not already in view. */
+  reveal: (column: number) => void;
+}
+
+export function useColumnScroll(columnWidth: number, count: number, inView: number): ColumnScroll {
+  const ref = useRef<SideScrollRef>(null);
+  const [scrolledTo, setScrolledTo] = useState(0);
+  const first = clamp(scrolledTo, 0, count - 1);
+
+  function jumpTo(column: number): void {
+    const target = clamp(column, 0, Math.max(count - inView, 0));
+    setScrolledTo(Math.round(target));
+    ref.current?.scrollTo({ x: target * columnWidth, animated: false });
+  }
+
+  return {
+    first,
+    jumpTo,
+    reveal(column) {
+      if (column < first || column + 1 > first + inView)
+        jumpTo(column - Math.floor((inView - 1) / 2));
+    },
+    scrollProps: {
+      ref,
+      scrollEventThrottle: 16,
+      onScroll: ({ nativeEvent }) =>
+        setScrolledTo(Math.round(nativeEvent.contentOffset.x / columnWidth)),
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Refresh } from '@/hooks/weather/use-freshness';
+import { SPACE } from '@/theme/metrics';
+import { SCENE_COLORS } from '@/theme/scene-colors';
+
+import { Screen, type ScreenProps } from './screen';
+import { ScreenScroll } from './screen-scroll';
+import { LakeScene, type LakeSceneProps } from '../scene/lake-scene';
+import { layout } from '../ui/layout';
+
+export interface SceneScreenProps extends ScreenProps {
+  scene: Omit<LakeSceneProps, 'isInView'>;
+  /** Floats on the water, above the first card. */
+  stamp?: ReactNode;
+  pull?: Refresh;
+  inTab?: boolean;
+}
+
+/** A screen that opens with a lake. */
+export function SceneScreen({
+  scene,
+  stamp,
+  pull,
+  inTab,
+  children,
+  ...screen
+}: SceneScreenProps): ReactNode {
+  const [isInView, setIsInView] = useState(true);
+  const { height } = scene;
+  return (
+    <Screen sky={SCENE_COLORS[scene.mood].sky} {...screen}>
+      <ScreenScroll
+        pull={pull}
+        inTab={inTab}
+        onScroll={({ nativeEvent }) => setIsInView(nativeEvent.contentOffset.y < height)}
+        scene={
+          <View>
+            <LakeScene {...scene} isInView={isInView} />
+            <View style={[layout.column, layout.row, styles.stamp]}>{stamp}</View>
+          </View>
+        }
+      >
+        {children}
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stamp: { position: 'absolute', bottom: SPACE.xs, justifyContent: 'flex-end' },
+});
