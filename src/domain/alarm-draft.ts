@@ -69,7 +69,7 @@ function checkSpeed(
   unit: Unit,
   bound: SpeedBound,
 ): Checked<number> {
-  const typed = parseTypedNumber(text);
+  const typed = parseTypedNumber(text, unit);
   if (typed === null)
     return { problem: bound === 'minimum' ? 'minWindNotNumber' : 'maxGustNotNumber' };
   if (savedKn !== null && thresholdIn(unit, savedKn) === typed) return { value: savedKn };
@@ -89,13 +89,19 @@ function checkMaxGust(
   if (maxGust === null) return { value: null };
   const gust = checkSpeed(maxGust, saved?.maxGustKn ?? null, unit, 'limit');
   if (gust.problem) return gust;
-  if (gust.value < minWindKn) return { problem: 'maxGustBelowWind' };
-  return modelFault === 'noGusts' ? { problem: 'modelHasNoGusts' } : gust;
+  // Compared as the user reads them: a conversion may leave equal speeds a hair apart.
+  if (thresholdIn(unit, gust.value) < thresholdIn(unit, minWindKn))
+    return { problem: 'maxGustBelowWind' };
+  return modelFault === 'noGusts'
+    ? { problem: 'modelHasNoGusts' }
+    : { value: Math.max(gust.value, minWindKn) };
 }
 
 function parseDegrees(text: string): number | null {
-  const degrees = parseTypedNumber(text);
-  return degrees !== null && Number.isInteger(degrees) && degrees <= 360 ? degrees : null;
+  const degrees = parseTypedNumber(text, 'degrees');
+  return degrees !== null && Number.isInteger(degrees) && degrees >= 0 && degrees <= 360
+    ? degrees
+    : null;
 }
 
 export function checkSector({

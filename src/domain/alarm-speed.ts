@@ -26,14 +26,18 @@ export function thresholdKn(value: number, unit: Unit, bound: SpeedBound): numbe
     : Math.floor(forceStartKn(value + 1) * 100) / 100;
 }
 
-/** Reads a number as people type it: "12,5", " 12.5 ", "200°". Null when it is not one. */
-export function parseTypedNumber(text: string): number | null {
-  const cleaned = text
-    .replace('°', '')
+const TYPED_UNITS = { kn: /kn|kts?/i, kmh: /km\/?h/i, bft: /bft/i, degrees: /°/ };
+
+/** Reads a number as people type it: "12,5", " 12.5 kn", "200°". Null when it is not one. */
+export function parseTypedNumber(text: string, unit: keyof typeof TYPED_UNITS): number | null {
+  const [number = '', ...afterUnit] = text.trim().split(TYPED_UNITS[unit]);
+  const cleaned = number
     .split(/[.,]/)
     .map((part) => part.trim())
     .join('.');
-  return /^(?:\d+(?:\.\d*)?|\.\d+)$/.test(cleaned) ? Number(cleaned) : null;
+  return /^-?(?:\d+(?:\.\d*)?|\.\d+)$/.test(cleaned) && afterUnit.join('') === ''
+    ? Number(cleaned)
+    : null;
 }
 
 /** The next whole number up or down that can be entered. */

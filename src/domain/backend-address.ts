@@ -19,8 +19,11 @@ export function parseBackendAddress(
   typed: string,
   allowsHttp: (hostname: string) => boolean,
 ): AddressResult {
-  // Phone keyboards add spaces after dots, and no address holds one.
-  const text = typed.replaceAll(/\s/g, '');
+  // Phone keyboards put spaces around punctuation.
+  const text = typed
+    .split(/([.:/])/)
+    .map((part) => part.trim())
+    .join('');
   if (text === '') return { problem: 'empty' };
 
   const url = parseUrl(/^[a-z][a-z\d+-]*:\//i.test(text) ? text : `https://${text}`);

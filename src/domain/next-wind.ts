@@ -10,8 +10,8 @@ import { gustLevel, isUsable } from './wind-strength';
 
 export interface NextWind {
   /**
-   * `wind` is a run of usable daylight hours, and `storm` such a run with storm gusts.
-   * Without a run, `peak` is the strongest daylight hour.
+   * `wind` is a run of usable daylight hours. Without one, `peak` is the strongest daylight hour.
+   * With storm gusts, either is a `storm`.
    */
   kind: 'wind' | 'storm' | 'peak';
   start: number;
@@ -40,16 +40,18 @@ function countModels(hours: Hours, counts: (point: ForecastPoint) => boolean): n
   ).length;
 }
 
-function summarise(hours: Hours): Omit<NextWind, 'kind'> {
+function summarise(hours: Hours, kind: 'wind' | 'peak'): NextWind {
   const medians = hours.flatMap(({ median }) => median ?? []);
   const speeds = medians.map(({ windKn }) => windKn);
   const gusts = medians.flatMap((point) => knownGust(point) ?? []);
+  const gustKn = gusts.length > 0 ? Math.max(...gusts) : null;
   return {
+    kind: gustLevel(gustKn) === 'storm' ? 'storm' : kind,
     start: hours[0].time,
     end: hours[0].time + hours.length * HOUR,
     minKn: Math.min(...speeds),
     maxKn: Math.max(...speeds),
-    gustKn: gusts.length > 0 ? Math.max(...gusts) : null,
+    gustKn,
     dirDeg: medianDirection(medians.flatMap(({ dirDeg }) => dirDeg ?? [])),
     agreement: commonestAgreement(hours.map(({ agreement }) => agreement)),
     modelCount: countModels(hours, () => true),
@@ -65,12 +67,9 @@ export function findNextWind(lakeId: LakeId, hours: readonly ComparedHour[]): Ne
   const run = runsOf(hours, (hour) => isUsable(daytimeKn(hour))).find(
     ({ key: usable, items }) => usable && items.length >= SHORTEST_RUN_HOURS,
   );
-  if (run) {
-    const summary = summarise(run.items);
-    return { kind: gustLevel(summary.gustKn) === 'storm' ? 'storm' : 'wind', ...summary };
-  }
+  if (run) return summarise(run.items, 'wind');
 
   const strongestKn = Math.max(0, ...hours.map((hour) => daytimeKn(hour)));
   const peak = hours.find((hour) => daytimeKn(hour) === strongestKn);
-  return peak ? { kind: 'peak', ...summarise([peak]) } : null;
+  return peak ? summarise([peak], 'peak') : null;
 }

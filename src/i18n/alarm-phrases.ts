@@ -68,6 +68,6 @@ export function problemPhrase(
     example: format.bareThreshold(problem === 'maxGustNotNumber' ? 22.5 : 12.5),
     min: format.number(min),
     max: withUnit(max),
-    wind: withUnit(parseTypedNumber(draft.minWind) ?? 0),
+    wind: withUnit(parseTypedNumber(draft.minWind, unit) ?? 0),
   });
 }

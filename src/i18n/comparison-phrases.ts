@@ -13,11 +13,7 @@ export function spokenComparison(locale: Locale, hour: ComparedHour): string {
   return listed(
     spokenHour(locale, hour.time),
     t(`agreement.word.${hour.agreement}`),
-    range &&
-      t('compare.spokenRange', {
-        min: format.bareSpeed(range.minKn),
-        max: format.speed(range.maxKn),
-      }),
+    range && format.range(range.minKn, range.maxKn).replace('–', ` ${t('compare.to')} `),
     t('compare.spokenCount', { count: hour.modelCount }),
   );
 }

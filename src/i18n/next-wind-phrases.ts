@@ -2,7 +2,7 @@ import { namedWind } from '@/domain/direction';
 import { lakeHour } from '@/domain/lake-time';
 import type { NextWind } from '@/domain/next-wind';
 import { beaufort } from '@/domain/units';
-import { isUsable } from '@/domain/wind-strength';
+import { gustLevel, isUsable } from '@/domain/wind-strength';
 
 import type { Locale } from './locale';
 import { capitalised, listed, spaced } from './text';
@@ -27,6 +27,7 @@ function peakPhrases({ t, format }: Locale, peak: NextWind, now: number): NextWi
     headline: t(`nextWind.${strength}`),
     story: spaced(
       t('nextWind.peak', { speed, day, time: format.clock(peak.start) }),
+      gustLevel(peak.gustKn) && t('nextWind.peakGusts', { gust: format.speed(peak.gustKn) }),
       t('nextWind.basis', { count: peak.modelCount }),
     ),
     summary: t(`nextWind.${strength}Short`, { speed, day }),
@@ -60,7 +61,9 @@ function runPhrases(locale: Locale, run: NextWind, now: number): NextWindPhrases
       run.gustKn === null
         ? t('nextWind.run', { wind, range })
         : t('nextWind.runWithGusts', { wind, range, gust: format.speed(run.gustKn) }),
-      reachSentence(locale, run.usableCount, run.modelCount),
+      run.kind === 'storm'
+        ? t('nextWind.basis', { count: run.modelCount })
+        : reachSentence(locale, run.usableCount, run.modelCount),
     ),
     summary: capitalised(when),
     range,

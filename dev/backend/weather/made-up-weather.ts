@@ -32,7 +32,8 @@ const STEADY: Partial<Record<Weather, Wind>> = {
 function spellOf(day: number, lakeId: LakeId, time: number): Wind {
   const lake = LAKES[lakeId];
   const hoursFromPeak = (time - day * DAY) / HOUR - 10 - 4 * chance('peak', day) - lake.lag;
-  const strength = (16 + 5 * chance('strength', day)) * Math.exp(-((hoursFromPeak / 8) ** 2));
+  const strength =
+    (16 + 5 * chance('strength', day)) * Math.exp(-(Math.abs(hoursFromPeak / 9) ** 2.6));
   if (day % 3 === 1) return { kn: strength * lake.bise, fromDeg: 55 };
   // The wind veers as the front goes through.
   return { kn: day % 3 === 2 ? strength * lake.westerly : 0, fromDeg: 240 + 3 * hoursFromPeak };
@@ -52,7 +53,7 @@ export function trueWind(weather: Weather, lakeId: LakeId, time: number): Wind {
     (a, b) => (b.kn > a.kn ? b : a),
     STEADY[weather] ?? lightAir,
   );
-  return { kn: kn * (1 + 0.08 * drift(`puff ${lakeId}`, hours / 2)), fromDeg };
+  return { kn: kn * (1 + 0.14 * drift(`puff ${lakeId}`, hours / 2.5)), fromDeg };
 }
 
 /** A model's view of an hour: close to the truth at first, and further off the further it looks. */
@@ -65,10 +66,10 @@ export function forecastPoint(
 ): ForecastPoint {
   const error = (topic: string, hours: number): number =>
     drift(`${topic} ${model.id} ${runTime}`, time / HOUR / hours);
-  const doubt = Math.min(0.1 + (Math.max(time - runTime, 0) / (60 * HOUR)) ** 1.5, 1.2);
+  const doubt = Math.min(0.15 + Math.max(time - runTime, 0) / (50 * HOUR), 1.3);
   const truth = trueWind(weather, lakeId, time + 2.5 * HOUR * doubt * error('timing', 30));
   const windKn = Math.max(
-    truth.kn * (1 + 0.25 * doubt * error('strength', 14)) + 0.8 * error(lakeId, 2),
+    truth.kn * (1 + 0.3 * doubt * error('strength', 9)) + 0.8 * error(lakeId, 2),
     0,
   );
   return {

@@ -25,7 +25,7 @@ import { ModelGrid } from './grid/model-grid';
 import { ModelSheet } from './model-sheet';
 
 export function CompareScreen({ lakeId }: { lakeId: LakeId }): ReactNode {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const isPro = useSetting('isPro');
   const { data: models = [] } = useLakeModels(lakeId);
   const { forecasts, hours, nextWind, obstacle } = useComparison(lakeId);
@@ -46,7 +46,7 @@ export function CompareScreen({ lakeId }: { lakeId: LakeId }): ReactNode {
     <Screen
       wide
       title={t('compare.title')}
-      titleVariant="subheading"
+      titleVariant={language === 'en' ? 'heading' : 'subheading'}
       subtitle={dotted(t(`lakes.${lakeId}`), models.length > 0 && count)}
       parent={`/lake/${lakeId}`}
       actions={

@@ -6,6 +6,7 @@ import type { ForecastModel } from '@/domain/models';
 import { useCurrentHour } from '@/hooks/use-clock';
 import { useLocale } from '@/hooks/use-locale';
 import { useForecasts, useLakeModels } from '@/hooks/weather/use-lake-data';
+import { SPACE } from '@/theme/metrics';
 import { usePalette } from '@/theme/theme';
 
 import { Button } from '../ui/button';
@@ -37,7 +38,7 @@ export function ModelReach({ lakeId, model, points, onChoose }: ModelReachProps)
   const end = further ? points.at(-1)?.time : earlyEnd(points, now);
   if (!end) return null;
   return (
-    <CardFoot tint={yellowTint} style={[layout.apart, { rowGap: 0 }]}>
+    <CardFoot tint={yellowTint} style={layout.apart}>
       <Text strong variant="caption" style={layout.shrink}>
         {t('lake.ends', {
           model: model.name,
@@ -48,6 +49,7 @@ export function ModelReach({ lakeId, model, points, onChoose }: ModelReachProps)
       {further && (
         <Button
           look="link"
+          style={{ marginVertical: -SPACE.sm }}
           label={t('lake.goesFurther', { model: further.name })}
           onPress={() => onChoose(further.id)}
         />

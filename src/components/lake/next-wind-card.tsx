@@ -59,7 +59,7 @@ export function NextWindCard({ nextWind }: { nextWind: NextWind | undefined }): 
             >
               {unbroken(phrases.headline)}
             </Text>
-            {nextWind.kind !== 'peak' && <GustSymbol gustKn={nextWind.gustKn} size={SPACE.xl} />}
+            <GustSymbol gustKn={nextWind.gustKn} size={SPACE.xl} />
           </View>
           <Text tone="muted">{unbroken(phrases.story)}</Text>
         </View>

@@ -42,7 +42,8 @@ export function ProScreen({ tappedId }: { tappedId: string | undefined }): React
     if (isPro) return t('pro.active');
     if (tappedId === CONSENSUS) return t('pro.tappedConsensus');
     const tapped = proModels.find(({ id }) => id === tappedId);
-    return tapped ? t('pro.tapped', { model: tapped.name }) : t('settings.unlock');
+    if (tapped) return t('pro.tapped', { model: tapped.name });
+    return proModels.length > 0 ? t('compare.more', { count: proModels.length }) : t('pro.title');
   }
 
   return (

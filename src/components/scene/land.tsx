@@ -26,16 +26,18 @@ function tileTransform(tile: number): string {
 export function Land({ lakeId, colors, margin }: LandProps): ReactNode {
   const { ridge, hill, mast, vines, stone, walls, roofs, windows, trees } = SHORES[lakeId];
   const extraTiles = Math.max(Math.ceil((margin - SCENE.overhang) / TILE), 0);
+  const skyline = (path: string, fill: string): ReactNode =>
+    range(-extraTiles, extraTiles + 1).map((tile) => (
+      <G key={tile} transform={tileTransform(tile)}>
+        <Path d={path + CLOSE_TO_SHORE} fill={fill} stroke="none" />
+        <Path d={path} />
+      </G>
+    ));
   return (
     <>
       {mast && <Path d={mast} stroke={colors.wall} strokeWidth={2.5} />}
-      {range(-extraTiles, extraTiles + 1).map((tile) => (
-        <G key={tile} transform={tileTransform(tile)}>
-          <Path d={ridge + CLOSE_TO_SHORE} fill={colors.ridge} stroke="none" />
-          <Path d={hill + CLOSE_TO_SHORE} fill={colors.hill} stroke="none" />
-          <Path d={ridge + hill} />
-        </G>
-      ))}
+      {skyline(ridge, colors.ridge)}
+      {skyline(hill, colors.hill)}
       {vines && <Path d={vines} stroke={colors.vines} strokeWidth={2.5} strokeDasharray="0.1 5" />}
       {stone && <Path d={stone} fill={colors.stone} />}
       <Path d={walls} fill={colors.wall} />

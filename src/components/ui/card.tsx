@@ -6,7 +6,7 @@ import { KEYLINE, RADIUS, SPACE } from '@/theme/metrics';
 import { printed, themedStyles } from '@/theme/theme';
 
 import { layout } from './layout';
-import { Touchable } from './touchable';
+import { Infographic } from './infographic';
 
 interface CardProps {
   /** Makes the whole card one link, which screen readers call by this label. */
@@ -18,9 +18,9 @@ interface CardProps {
 export function Card({ link, style, children }: CardProps): ReactNode {
   const styles = useStyles();
   return link ? (
-    <Touchable href={link.href} aria-label={link.label} style={[styles.card, style]}>
+    <Infographic href={link.href} label={link.label} style={[styles.card, style]}>
       {children}
-    </Touchable>
+    </Infographic>
   ) : (
     <View style={[styles.card, style]}>{children}</View>
   );

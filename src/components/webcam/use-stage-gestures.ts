@@ -38,6 +38,7 @@ export function useStageGestures(
   const intent = useSharedValue<DragIntent>('pan');
 
   const drag = usePanGesture({
+    testID: 'drag',
     averageTouches: true,
     onBegin: ({ x, y }) => {
       'worklet';
@@ -75,6 +76,7 @@ export function useStageGestures(
   });
 
   const pinch = usePinchGesture({
+    testID: 'pinch',
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
       intent.set('pan');
@@ -83,6 +85,7 @@ export function useStageGestures(
   });
 
   const doubleTap = useTapGesture({
+    testID: 'double-tap',
     numberOfTaps: 2,
     maxDistance: 24,
     onActivate: ({ x, y }) => {

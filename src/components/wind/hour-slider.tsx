@@ -95,6 +95,7 @@ export function HourSlider(props: HourSliderProps): ReactNode {
   // A finger that moves up or down first is left to the page.
   const drag = usePanGesture({
     disableReanimated: true,
+    touchAction: 'pan-y',
     activeOffsetX: [-DRAG_SLOP, DRAG_SLOP],
     failOffsetY: [-2 * DRAG_SLOP, 2 * DRAG_SLOP],
     onActivate: pickAt,
@@ -102,12 +103,13 @@ export function HourSlider(props: HourSliderProps): ReactNode {
   });
   const tap = useTapGesture({
     disableReanimated: true,
+    touchAction: 'pan-y',
     maxDistance: DRAG_SLOP,
     onActivate: pickAt,
   });
 
   return (
-    <GestureDetector gesture={useCompetingGestures(drag, tap)} touchAction="pan-y">
+    <GestureDetector gesture={useCompetingGestures(drag, tap)}>
       <View collapsable={false}>
         <Cursor {...props} />
       </View>

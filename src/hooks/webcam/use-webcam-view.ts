@@ -17,10 +17,7 @@ interface WebcamView {
   hasNothingNewer: boolean;
 }
 
-type Reload =
-  | { stage: 'asking' }
-  | { stage: 'failed'; listedAt: number }
-  | { stage: 'answered'; capturedBefore: number | null };
+type Reload = { stage: 'asking' } | { stage: 'failed'; listedAt: number } | { stage: 'unchanged' };
 
 const NOTICE_MS = 5000;
 
@@ -33,27 +30,27 @@ export function useWebcamView(lakeId: LakeId, webcam: Webcam): WebcamView {
   const load = usePicture(lakeId, webcam, reloadedAt);
   const { shown, isLoading, isUnavailable } = load;
 
-  function startReload(): void {
-    const capturedBefore = shown?.capturedAt ?? null;
-    const justAfterLastDownload = Math.max(listedAt, reloadedAt, shown?.requestedAt ?? 0) + 1;
-    setReload({ stage: 'asking' });
-    queryClient.query({ ...query, staleTime: 0 }).then(
-      () => {
-        setReloadedAt(justAfterLastDownload);
-        setReload({ stage: 'answered', capturedBefore });
-      },
-      // A new picture without its metadata could not be given its true time.
-      () => setReload({ stage: 'failed', listedAt }),
+  function onListed(webcams: Webcam[]): void {
+    const { capturedAt } = webcams.find(({ id }) => id === webcam.id) ?? webcam;
+    // A new capture time starts a download by itself.
+    if (capturedAt === webcam.capturedAt) {
+      setReloadedAt(Math.max(listedAt, reloadedAt, shown?.requestedAt ?? 0) + 1);
+    }
+    setReload(
+      capturedAt !== null && capturedAt === shown?.capturedAt ? { stage: 'unchanged' } : null,
     );
   }
 
+  function startReload(): void {
+    setReload({ stage: 'asking' });
+    // Without its metadata a new picture could not be given its true time, so none is loaded.
+    queryClient
+      .query({ ...query, staleTime: 0 })
+      .then(onListed, () => setReload({ stage: 'failed', listedAt }));
+  }
+
   const isBusy = isLoading || reload?.stage === 'asking';
-  const hasNothingNewer =
-    reload?.stage === 'answered' &&
-    !isBusy &&
-    !isUnavailable &&
-    reload.capturedBefore !== null &&
-    reload.capturedBefore === shown?.capturedAt;
+  const hasNothingNewer = reload?.stage === 'unchanged' && !isBusy && !isUnavailable;
   const hasReloadFailed = reload?.stage === 'failed' && reload.listedAt === listedAt;
 
   useEffect(() => {

@@ -40,16 +40,18 @@ export async function request(address: string, config: AxiosRequestConfig): Prom
   // On iOS `timeout` only counts idle time, so a trickling reply would never end.
   const deadline = setTimeout(() => abort.abort(), TIMEOUT_MS);
   let receivedBytes = 0;
+  const stopWhenTooLarge = ({ loaded }: { loaded: number }): void => {
+    receivedBytes = loaded;
+    if (loaded > MAX_REPLY_BYTES) abort.abort();
+  };
 
   const { data } = await client
     .request<string>({
       ...config,
       baseURL: address,
       signal: abort.signal,
-      onDownloadProgress: ({ loaded }) => {
-        receivedBytes = loaded;
-        if (loaded > MAX_REPLY_BYTES) abort.abort();
-      },
+      // Not for writes: watching a browser's empty 204 reply makes axios throw.
+      onDownloadProgress: config.method ? undefined : stopWhenTooLarge,
     })
     .catch((error: unknown) => {
       throw new BackendError(receivedBytes > MAX_REPLY_BYTES ? 'badReply' : kindOf(error));

@@ -26,7 +26,7 @@ interface SpeedRowProps {
 function SpeedRow({ label, field, text, error, onChange }: SpeedRowProps): ReactNode {
   const { t, format, unit } = useLocale();
   const step = (by: 1 | -1): void =>
-    onChange(format.number(stepSpeed(parseTypedNumber(text) ?? 0, by, unit)));
+    onChange(format.number(stepSpeed(parseTypedNumber(text, unit) ?? 0, by, unit)));
   return (
     <ControlRow label={label} error={error}>
       <IconButton icon="minus" label={t('editor.decrease', { field })} onPress={() => step(-1)} />
@@ -56,7 +56,7 @@ export function WindFields({
   errorIn,
 }: FieldsProps): ReactNode {
   const { t, format, unit } = useLocale();
-  const suggestion = format.number(suggestedGustLimit(parseTypedNumber(minWind) ?? 0, unit));
+  const suggestion = format.number(suggestedGustLimit(parseTypedNumber(minWind, unit) ?? 0, unit));
   return (
     <Section title={t('wind.wind')}>
       <List>

@@ -13,7 +13,7 @@ import { ICON, RADIUS, SPACE } from '@/theme/metrics';
 import type { Quantity } from './grid-sizes';
 import type { HourColumnProps } from './hour-head';
 import { Text } from '../../ui/text';
-import { Touchable } from '../../ui/touchable';
+import { Infographic } from '../../ui/infographic';
 import { arrowPath } from '../../wind/arrow-shape';
 import { GustSymbol } from '../../wind/gust-symbol';
 
@@ -55,9 +55,9 @@ export function HourCells({
   );
 
   return (
-    <Touchable
+    <Infographic
       tabIndex={-1}
-      aria-label={listed(spaced(t(`wind.${quantity}`), format.clock(hour.time)), ...readings)}
+      label={listed(spaced(t(`wind.${quantity}`), format.clock(hour.time)), ...readings)}
       onPress={() => onPick(index)}
       style={[
         styles.column,
@@ -92,7 +92,7 @@ export function HourCells({
               <GustSymbol gustKn={kn} size={ICON.sm} />
             </View>
           ))}
-    </Touchable>
+    </Infographic>
   );
 }
 

@@ -12,7 +12,7 @@ import { themedStyles } from '@/theme/theme';
 import type { GridSizes } from './grid-sizes';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { Touchable } from '../../ui/touchable';
+import { Infographic } from '../../ui/infographic';
 import { AgreementMark } from '../../wind/agreement-mark';
 
 export interface HourColumnProps {
@@ -42,9 +42,9 @@ export function HourHead({
       ]}
     >
       {/* The chart is the keyboard's way to an hour, which spares it a stop for each column. */}
-      <Touchable
+      <Infographic
         tabIndex={-1}
-        aria-label={spokenComparison(locale, hour)}
+        label={spokenComparison(locale, hour)}
         onPress={() => onPick(index)}
       >
         <View
@@ -60,7 +60,7 @@ export function HourHead({
             {locale.t(`agreement.word.${agreement}`)}
           </Text>
         </View>
-      </Touchable>
+      </Infographic>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/hooks/use-locale';
 import { usePickIndex } from '@/hooks/use-picked-hour';
+import { pickedHourStore } from '@/stores/picked-hour';
 import { SPACE } from '@/theme/metrics';
 
 import { Card } from '../../ui/card';
@@ -46,6 +47,7 @@ export function ModelGrid({
     sizes.column,
     hours.length,
     inView,
+    () => hours.findIndex(({ time }) => time === pickedHourStore.getState()[lakeId]),
   );
 
   const from = Math.max(first - SPARE_COLUMNS, 0);
@@ -78,13 +80,13 @@ export function ModelGrid({
       <Card>
         <View style={styles.grid} onLayout={onLayout}>
           <View style={{ width: sizes.names, paddingTop: headHeight }}>
-            {forecasts.map(({ model }, position) => (
+            {forecasts.map((forecast, position) => (
               <ModelName
-                key={model.id}
-                model={model}
+                key={forecast.model.id}
+                forecast={forecast}
                 position={position}
                 height={sizes.row}
-                isLifted={model.id === liftedId}
+                isLifted={forecast.model.id === liftedId}
                 onLift={onLift}
               />
             ))}

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { HOUR, lakeHour } from '@/domain/lake-time';
-import type { ForecastModel } from '@/domain/models';
 import { useNow } from '@/hooks/use-clock';
 import { useLocale } from '@/hooks/use-locale';
+import { isAwaited } from '@/hooks/weather/loaded';
+import type { ModelForecast } from '@/hooks/weather/use-lake-data';
 import { dotted } from '@/i18n/text';
 import { resolutionOf } from '@/i18n/wind-phrases';
 import { modelColor } from '@/theme/colors';
@@ -17,7 +18,7 @@ import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 
 interface ModelNameProps {
-  model: ForecastModel;
+  forecast: ModelForecast;
   position: number;
   height: number;
   isLifted: boolean;
@@ -28,7 +29,7 @@ interface ModelNameProps {
 const ONE_LINE_NAME = 11;
 
 export function ModelName({
-  model,
+  forecast,
   position,
   height,
   isLifted,
@@ -37,6 +38,7 @@ export function ModelName({
   const styles = useStyles();
   const locale = useLocale();
   const now = useNow();
+  const { model } = forecast;
   const { id, name, runTime } = model;
   const age = runTime !== null && `${Math.max(Math.floor((now - runTime) / HOUR), 0)} h`;
   return (
@@ -54,7 +56,9 @@ export function ModelName({
         </Text>
         {name.length <= ONE_LINE_NAME && (
           <Text variant="tick" tone="muted" numberOfLines={1}>
-            {dotted(resolutionOf(locale, model), age)}
+            {isAwaited(forecast)
+              ? locale.t('common.loading')
+              : dotted(resolutionOf(locale, model), age)}
           </Text>
         )}
       </View>

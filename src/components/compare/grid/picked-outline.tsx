@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { LakeId } from '@/domain/lakes';
@@ -20,9 +20,14 @@ export function PickedOutline({ lakeId, hourCount, width, onRest }: PickedOutlin
   const styles = useStyles();
   const index = usePickedIndex(lakeId, hourCount);
   const rest = useEffectEvent(onRest);
+  const restedAt = useRef(index);
 
   useEffect(() => {
-    const timer = setTimeout(() => rest(index), REST_MS);
+    if (index === restedAt.current) return;
+    const timer = setTimeout(() => {
+      restedAt.current = index;
+      rest(index);
+    }, REST_MS);
     return () => clearTimeout(timer);
   }, [index]);
 

@@ -14,9 +14,15 @@ interface ColumnScroll {
   reveal: (column: number) => void;
 }
 
-export function useColumnScroll(columnWidth: number, count: number, inView: number): ColumnScroll {
+export function useColumnScroll(
+  columnWidth: number,
+  count: number,
+  inView: number,
+  startAround: () => number,
+): ColumnScroll {
   const ref = useRef<SideScrollRef>(null);
-  const [scrolledTo, setScrolledTo] = useState(0);
+  const lead = Math.floor((inView - 1) / 2);
+  const [scrolledTo, setScrolledTo] = useState(() => startAround() - lead);
   const first = clamp(scrolledTo, 0, count - 1);
 
   function jumpTo(column: number): void {
@@ -29,12 +35,13 @@ export function useColumnScroll(columnWidth: number, count: number, inView: numb
     first,
     jumpTo,
     reveal(column) {
-      if (column < first || column + 1 > first + inView)
-        jumpTo(column - Math.floor((inView - 1) / 2));
+      if (column < first || column + 1 > first + inView) jumpTo(column - lead);
     },
     scrollProps: {
       ref,
       scrollEventThrottle: 16,
+      // Nothing can be scrolled to before the content has its size.
+      onContentSizeChange: () => jumpTo(first),
       onScroll: ({ nativeEvent }) =>
         setScrolledTo(Math.round(nativeEvent.contentOffset.x / columnWidth)),
     },
