@@ -1,5 +1,5 @@
 import { CONSENSUS, firedToday, sectorOf, type AlarmRule } from './alarm';
-import { compareForecasts } from './comparison';
+import { compareForecasts, medianPoint } from './comparison';
 import { isInSector } from './direction';
 import { timeline, type ForecastPoint } from './forecast';
 import { daysFromToday, lakeHour } from './lake-time';
@@ -23,9 +23,9 @@ export function watchedPoints(modelId: string, forecasts: Forecasts, now: number
   if (modelId !== CONSENSUS) {
     return timeline(forecasts[0] ?? [], now).flatMap(({ point }) => point ?? []);
   }
-  return compareForecasts(forecasts, now).flatMap(({ median, modelCount }) =>
-    median && modelCount >= 2 ? median : [],
-  );
+  return compareForecasts(forecasts, now)
+    .filter(({ modelCount }) => modelCount >= 2)
+    .flatMap((hour) => medianPoint(hour) ?? []);
 }
 
 function isInWindow({ weekdays, startHour, endHour }: AlarmRule, time: number): boolean {

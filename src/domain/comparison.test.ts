@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { compareForecasts } from './comparison';
+import { compareForecasts, medianPoint } from './comparison';
 import { pointAt } from './forecast';
 import { countUsable, directionsSplit, findOutlier } from './hour-insight';
 import { HOUR } from './lake-time';
@@ -53,12 +53,12 @@ it('never takes another hour for now', () => {
 });
 
 it('keeps unknown gusts and directions out of the medians', () => {
-  const { median } = hourOf([
+  const hour = hourOf([
     { windKn: 14, gustKn: 9, dirDeg: null },
     { windKn: 10, gustKn: null, dirDeg: 350 },
     { windKn: 12, gustKn: 20, dirDeg: 10 },
   ]);
-  expect(median).toMatchObject({ windKn: 12, gustKn: 20, dirDeg: 0 });
+  expect(medianPoint(hour)).toMatchObject({ windKn: 12, gustKn: 20, dirDeg: 0 });
 });
 
 it.each([

@@ -10,21 +10,20 @@ export interface ComparedHour {
   points: (ForecastPoint | null)[];
   /** How many of them have data. */
   modelCount: number;
-  median: ForecastPoint | null;
+  medianKn: number | null;
   range: { minKn: number; maxKn: number } | null;
   spreadKn: number | null;
   agreement: Agreement;
 }
 
 /** Separate medians of speed, gust and direction, each over the models that know it. */
-function medianPoint(time: number, points: readonly ForecastPoint[]): ForecastPoint | null {
-  const windKn = median(points.map((point) => point.windKn));
-  if (windKn === null) return null;
+export function medianPoint({ time, points, medianKn }: ComparedHour): ForecastPoint | null {
+  if (medianKn === null) return null;
   return {
     time,
-    windKn,
-    gustKn: median(points.flatMap((point) => knownGust(point) ?? [])),
-    dirDeg: medianDirection(points.flatMap((point) => point.dirDeg ?? [])),
+    windKn: medianKn,
+    gustKn: median(points.flatMap((point) => (point && knownGust(point)) ?? [])),
+    dirDeg: medianDirection(points.flatMap((point) => point?.dirDeg ?? [])),
   };
 }
 
@@ -36,7 +35,7 @@ function compareHour(time: number, points: (ForecastPoint | null)[]): ComparedHo
     time,
     points,
     modelCount: present.length,
-    median: medianPoint(time, present),
+    medianKn: median(speeds),
     range: speeds.length > 0 ? { minKn: Math.min(...speeds), maxKn: Math.max(...speeds) } : null,
     spreadKn,
     agreement: agreementOf(spreadKn),

@@ -34,15 +34,17 @@ export function pointAt(points: readonly ForecastPoint[], instant: number): Fore
   return points.find(({ time }) => time === start) ?? null;
 }
 
-/** Every hour from the current one to the last that has data within three days. */
+/** Every hour from the current one to the last of these ordered points within three days. */
 export function timeline(points: readonly ForecastPoint[], now: number): ForecastHour[] {
   const start = hourStart(now);
-  const ahead = points.filter(({ time }) => time >= start && time < start + HORIZON_HOURS * HOUR);
-  const byIndex = new Map(ahead.map((point) => [(point.time - start) / HOUR, point]));
-  return range(0, Math.max(-1, ...byIndex.keys()) + 1).map((index) => ({
-    time: start + index * HOUR,
-    point: byIndex.get(index) ?? null,
-  }));
+  const hours: ForecastHour[] = [];
+  for (const point of points) {
+    if (point.time >= start + HORIZON_HOURS * HOUR) break;
+    for (let time = start + hours.length * HOUR; time <= point.time; time += HOUR) {
+      hours.push({ time, point: time === point.time ? point : null });
+    }
+  }
+  return hours;
 }
 
 /** The last hour of a forecast that stops before the evening of the third day, else null. */

@@ -1,5 +1,5 @@
 import { commonestAgreement, type Agreement } from './agreement';
-import type { ComparedHour } from './comparison';
+import { medianPoint, type ComparedHour } from './comparison';
 import { medianDirection } from './direction';
 import { knownGust, type ForecastPoint } from './forecast';
 import { HOUR } from './lake-time';
@@ -41,7 +41,7 @@ function countModels(hours: Hours, counts: (point: ForecastPoint) => boolean): n
 }
 
 function summarise(hours: Hours, kind: 'wind' | 'peak'): NextWind {
-  const medians = hours.flatMap(({ median }) => median ?? []);
+  const medians = hours.flatMap((hour) => medianPoint(hour) ?? []);
   const speeds = medians.map(({ windKn }) => windKn);
   const gusts = medians.flatMap((point) => knownGust(point) ?? []);
   const gustKn = gusts.length > 0 ? Math.max(...gusts) : null;
@@ -61,8 +61,8 @@ function summarise(hours: Hours, kind: 'wind' | 'peak'): NextWind {
 
 /** Null when no daylight hour has data. */
 export function findNextWind(lakeId: LakeId, hours: readonly ComparedHour[]): NextWind | null {
-  const daytimeKn = ({ time, median }: ComparedHour): number =>
-    median && isDaylightHour(lakeId, time) ? median.windKn : -Infinity;
+  const daytimeKn = ({ time, medianKn }: ComparedHour): number =>
+    medianKn !== null && isDaylightHour(lakeId, time) ? medianKn : -Infinity;
 
   const run = runsOf(hours, (hour) => isUsable(daytimeKn(hour))).find(
     ({ key: usable, items }) => usable && items.length >= SHORTEST_RUN_HOURS,

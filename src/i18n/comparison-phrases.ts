@@ -1,4 +1,4 @@
-import type { ComparedHour } from '@/domain/comparison';
+import { medianPoint, type ComparedHour } from '@/domain/comparison';
 import { countUsable, directionsSplit, findOutlier } from '@/domain/hour-insight';
 import type { ForecastModel } from '@/domain/models';
 
@@ -25,7 +25,7 @@ export function hourInsight(
   models: readonly ForecastModel[],
 ): { lead: string; detail: string } {
   const { t, format } = locale;
-  const { median } = hour;
+  const median = medianPoint(hour);
   if (!median) return { lead: t('compare.noData'), detail: '' };
 
   const isSplit = directionsSplit(hour);

@@ -27,7 +27,7 @@ it('has wind, calm and models that differ, whenever the app is opened', () => {
         );
       const hours = compareForecasts(forecasts, now);
       expect(findNextWind('biel', hours).kind).not.toBe('peak');
-      expect(Math.min(...hours.map(({ median }) => median.windKn))).toBeLessThan(5);
+      expect(Math.min(...hours.map(({ medianKn }) => medianKn))).toBeLessThan(5);
       expect(hours.map(({ agreement }) => agreement)).toEqual(
         expect.arrayContaining(['agree', 'mixed']),
       );

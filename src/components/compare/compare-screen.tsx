@@ -19,6 +19,7 @@ import { ScreenScroll } from '../screen/screen-scroll';
 import { AsOfStamp } from '../status/as-of-stamp';
 import { ObstacleCard } from '../status/obstacle-card';
 import { Banner } from '../ui/banner';
+import { Deferred } from '../ui/deferred';
 import { ActionRow, List } from '../ui/list';
 import { AgreementLegend, BandLegend } from '../wind/legends';
 import { ModelGrid } from './grid/model-grid';
@@ -93,23 +94,29 @@ export function CompareScreen({ lakeId }: { lakeId: LakeId }): ReactNode {
                 />
               )}
             </View>
-            <ModelGrid
-              lakeId={lakeId}
-              forecasts={forecasts}
-              hours={hours}
-              liftedId={liftedId}
-              onLift={setLiftedId}
-              scrollY={scrollY}
-              top={gridTop}
-            />
-            <AgreementLegend />
-            <BandLegend />
+            <Deferred>
+              <ModelGrid
+                lakeId={lakeId}
+                forecasts={forecasts}
+                hours={hours}
+                liftedId={liftedId}
+                onLift={setLiftedId}
+                scrollY={scrollY}
+                top={gridTop}
+              />
+              <AgreementLegend />
+              <BandLegend />
+              {lockedCount > 0 && (
+                <List>
+                  <ActionRow
+                    href="/pro"
+                    icon="lock"
+                    label={t('compare.more', { count: lockedCount })}
+                  />
+                </List>
+              )}
+            </Deferred>
           </>
-        )}
-        {lockedCount > 0 && (
-          <List>
-            <ActionRow href="/pro" icon="lock" label={t('compare.more', { count: lockedCount })} />
-          </List>
         )}
       </ScreenScroll>
       {isChoosing && (

@@ -68,7 +68,7 @@ export function ComparisonChart({
   const { ink, card } = usePalette();
   const locale = useLocale();
   const [width, onLayout] = useCardWidth('wide');
-  const medians = hours.map(({ median }) => median?.windKn ?? null);
+  const medians = hours.map(({ medianKn }) => medianKn);
   const highest = hours.map(({ range }) => range?.maxKn ?? null);
   const lowest = hours.map(({ range }) => range?.minKn ?? null);
   const scale = chartScale(width, hours.length, Math.max(...highest.map(Number)), locale.unit);

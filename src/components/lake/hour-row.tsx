@@ -21,6 +21,8 @@ interface HourRowProps extends ForecastHour {
   isNight: boolean;
 }
 
+export const HOUR_ROW_HEIGHT = 38;
+
 export function HeaderRow(): ReactNode {
   const styles = useStyles();
   const { t, format } = useLocale();
@@ -101,7 +103,7 @@ const useStyles = themedStyles((palette) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 38,
+    minHeight: HOUR_ROW_HEIGHT,
     paddingLeft: SPACE.sm,
     paddingRight: SPACE.md,
     borderTopWidth: 1,

@@ -1,5 +1,5 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { knownGust, type ForecastHour } from '@/domain/forecast';
 import { lakeHour } from '@/domain/lake-time';
@@ -12,7 +12,7 @@ import { capitalised } from '@/i18n/text';
 import { SPACE } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 
-import { HeaderRow, HourRow } from './hour-row';
+import { HeaderRow, HOUR_ROW_HEIGHT, HourRow } from './hour-row';
 import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';
 import { layout } from '../ui/layout';
@@ -25,6 +25,12 @@ interface HourTableProps {
 
 /** The bars of a light-wind day stay short. */
 const LOWEST_TOP_KN = 25;
+
+/** A browser would otherwise lay out every row again for each hour that a drag on the chart crosses. */
+function restingOffScreen(rowCount: number): object | undefined {
+  const containIntrinsicHeight = `auto ${(rowCount + 1) * HOUR_ROW_HEIGHT}px`;
+  return Platform.select({ web: { contentVisibility: 'auto', containIntrinsicHeight } });
+}
 
 function DayHead({
   lakeId,
@@ -78,7 +84,7 @@ export function HourTable({ lakeId, hours: latest }: HourTableProps): ReactNode 
     return (
       <Card key={key}>
         <DayHead lakeId={lakeId} time={items[0].time} title={title} />
-        <View role="table" aria-label={title}>
+        <View role="table" aria-label={title} style={restingOffScreen(items.length)}>
           <HeaderRow />
           {items.map(({ time, point }) => (
             <HourRow

@@ -39,17 +39,18 @@ export function OverviewScreen(): ReactNode {
   const lakeId = useFirstLake();
   const currentHour = useCurrentHour();
   const { points } = useLakeForecast(lakeId);
+  const pull = useRefresh(EVERYTHING);
+  const height = useSceneHeight();
   const weather = sceneWeather(
     pointAt(points, currentHour)?.windKn,
     isDaylightHour(lakeId, currentHour),
   );
-  const pull = useRefresh(EVERYTHING);
   return (
     <SceneScreen
       inTab
       title={t('app.name')}
       actions={<RefreshButton pull={pull} />}
-      scene={{ lakeId, height: useSceneHeight(), ...weather }}
+      scene={{ lakeId, height, ...weather }}
       stamp={<AsOfStamp of={EVERYTHING} />}
       pull={pull}
     >

@@ -11,15 +11,12 @@ import { INKS } from '@/theme/colors';
 
 import { BenefitsCard } from './benefits-card';
 import { OutcomeBanner } from './outcome-banner';
-import { SCENE_HEIGHT } from '../scene/lake-scene';
 import { SceneScreen } from '../screen/scene-screen';
 import { Button } from '../ui/button';
 import { IconButton } from '../ui/icon-button';
 import { layout } from '../ui/layout';
 import { Sticker } from '../ui/sticker';
 import { Text } from '../ui/text';
-
-const FINE_DAY = { lakeId: 'murten', mood: 'day', windKn: 18, height: SCENE_HEIGHT } as const;
 
 /** Long enough to read that it worked. */
 const THANK_YOU_MS = 1600;
@@ -50,7 +47,7 @@ export function ProScreen({ tappedId }: { tappedId: string | undefined }): React
     <SceneScreen
       title={t('pro.title')}
       actions={<IconButton icon="close" label={t('common.close')} onPress={goBack} />}
-      scene={FINE_DAY}
+      scene={{ lakeId: 'murten', mood: 'day', windKn: 18 }}
     >
       <BenefitsCard label={label()} />
       <View role="group" aria-label={t('pro.unlocks')} style={layout.wrap}>

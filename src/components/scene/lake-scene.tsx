@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { G, Svg } from 'react-native-svg';
@@ -16,12 +15,12 @@ import { Sky } from './sky';
 import { Swaying } from './swaying';
 import { FarWater, NearWater } from './water';
 import { Windsock } from './windsock';
+import { Deferred } from '../ui/deferred';
 
 export interface LakeSceneProps extends SceneWeather {
   lakeId: LakeId;
   /** What shows above the first card. The drawing shrinks to fit it. */
-  height: number;
-  isInView: boolean;
+  height?: number;
 }
 
 /** The height at which the drawing has its natural size. */
@@ -42,9 +41,13 @@ const SOCK = {
   sway: { degrees: 2.5, ms: 900 },
 };
 
-export function LakeScene({ lakeId, mood, windKn, height, isInView }: LakeSceneProps): ReactNode {
+export function LakeScene({
+  lakeId,
+  mood,
+  windKn,
+  height = SCENE_HEIGHT,
+}: LakeSceneProps): ReactNode {
   const { width } = useWindowDimensions();
-  const isMoving = useIsFocused() && isInView;
   const colors = SCENE_COLORS[mood === 'night' || mood === 'nightStorm' ? 'night' : 'day'];
 
   const scale = Math.min(height / SCENE_HEIGHT, width / SCENE.width);
@@ -66,38 +69,33 @@ export function LakeScene({ lakeId, mood, windKn, height, isInView }: LakeSceneP
       aria-hidden
       style={[styles.scene, { height: fullHeight, backgroundColor: SCENE_COLORS[mood].sky }]}
     >
-      <Svg {...canvas}>
-        <G {...PEN}>
-          <Sky mood={mood} />
-          <Land lakeId={lakeId} colors={colors} margin={margin} />
-          <FarWater windKn={windKn} colors={colors} margin={margin} />
-        </G>
-      </Svg>
-      {(mood === 'day' || mood === 'calm') && (
-        <Swaying
-          at={place(BOAT.x, SCENE.waterline)}
-          bounds={BOAT.bounds}
-          sway={BOAT.sway}
-          scale={scale}
-          isMoving={isMoving}
-        >
-          <Boat windKn={windKn} />
+      <Deferred>
+        <Svg {...canvas}>
+          <G {...PEN}>
+            <Sky mood={mood} />
+            <Land lakeId={lakeId} colors={colors} margin={margin} />
+            <FarWater windKn={windKn} colors={colors} margin={margin} />
+          </G>
+        </Svg>
+        {(mood === 'day' || mood === 'calm') && (
+          <Swaying
+            at={place(BOAT.x, SCENE.waterline)}
+            bounds={BOAT.bounds}
+            sway={BOAT.sway}
+            scale={scale}
+          >
+            <Boat windKn={windKn} />
+          </Swaying>
+        )}
+        <Svg {...canvas}>
+          <G {...PEN}>
+            <NearWater windKn={windKn} colors={colors} margin={margin} />
+          </G>
+        </Svg>
+        <Swaying at={place(SOCK.x, SOCK.y)} bounds={SOCK.bounds} sway={SOCK.sway} scale={scale}>
+          <Windsock windKn={windKn} />
         </Swaying>
-      )}
-      <Svg {...canvas}>
-        <G {...PEN}>
-          <NearWater windKn={windKn} colors={colors} margin={margin} />
-        </G>
-      </Svg>
-      <Swaying
-        at={place(SOCK.x, SOCK.y)}
-        bounds={SOCK.bounds}
-        sway={SOCK.sway}
-        scale={scale}
-        isMoving={isMoving}
-      >
-        <Windsock windKn={windKn} />
-      </Swaying>
+      </Deferred>
     </View>
   );
 }

@@ -1,7 +1,11 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { Svg } from 'react-native-svg';
+
+/** False once the scene has been scrolled away. */
+export const InViewContext = createContext(true);
 
 interface SwayingProps {
   /** Where the drawing's origin lies on the screen. It sways around that point. */
@@ -10,12 +14,13 @@ interface SwayingProps {
   bounds: { x: number; y: number; width: number; height: number };
   scale: number;
   sway: { degrees: number; ms: number };
-  isMoving: boolean;
   children: ReactNode;
 }
 
 /** A drawing on its own layer, moved by a CSS animation, so no frame of it runs JavaScript. */
-export function Swaying({ at, bounds, scale, sway, isMoving, children }: SwayingProps): ReactNode {
+export function Swaying({ at, bounds, scale, sway, children }: SwayingProps): ReactNode {
+  const isInView = use(InViewContext);
+  const isMoving = useIsFocused() && isInView;
   const isStill = useReducedMotion();
   const { x, y, width, height } = bounds;
   return (

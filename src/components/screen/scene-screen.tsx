@@ -7,11 +7,12 @@ import { SCENE_COLORS } from '@/theme/scene-colors';
 
 import { Screen, type ScreenProps } from './screen';
 import { ScreenScroll } from './screen-scroll';
-import { LakeScene, type LakeSceneProps } from '../scene/lake-scene';
+import { LakeScene, SCENE_HEIGHT, type LakeSceneProps } from '../scene/lake-scene';
+import { InViewContext } from '../scene/swaying';
 import { layout } from '../ui/layout';
 
-export interface SceneScreenProps extends ScreenProps {
-  scene: Omit<LakeSceneProps, 'isInView'>;
+interface SceneScreenProps extends ScreenProps {
+  scene: LakeSceneProps;
   /** Floats on the water, above the first card. */
   stamp?: ReactNode;
   pull?: Refresh;
@@ -28,16 +29,17 @@ export function SceneScreen({
   ...screen
 }: SceneScreenProps): ReactNode {
   const [isInView, setIsInView] = useState(true);
-  const { height } = scene;
   return (
     <Screen sky={SCENE_COLORS[scene.mood].sky} {...screen}>
       <ScreenScroll
         pull={pull}
         inTab={inTab}
-        onScroll={({ nativeEvent }) => setIsInView(nativeEvent.contentOffset.y < height)}
+        onScroll={({ nativeEvent }) => setIsInView(nativeEvent.contentOffset.y < SCENE_HEIGHT)}
         scene={
           <View>
-            <LakeScene {...scene} isInView={isInView} />
+            <InViewContext value={isInView}>
+              <LakeScene {...scene} />
+            </InViewContext>
             <View style={[layout.column, layout.row, styles.stamp]}>{stamp}</View>
           </View>
         }

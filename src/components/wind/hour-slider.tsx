@@ -95,6 +95,7 @@ export function HourSlider(props: HourSliderProps): ReactNode {
   // A finger that moves up or down first is left to the page.
   const drag = usePanGesture({
     disableReanimated: true,
+    // @ts-expect-error In gesture-handler 3.3, the detector's own `touchAction` is reset by this config.
     touchAction: 'pan-y',
     activeOffsetX: [-DRAG_SLOP, DRAG_SLOP],
     failOffsetY: [-2 * DRAG_SLOP, 2 * DRAG_SLOP],
@@ -103,6 +104,7 @@ export function HourSlider(props: HourSliderProps): ReactNode {
   });
   const tap = useTapGesture({
     disableReanimated: true,
+    // @ts-expect-error As for the drag.
     touchAction: 'pan-y',
     maxDistance: DRAG_SLOP,
     onActivate: pickAt,

@@ -37,11 +37,14 @@ export function useWebcams(lakeId: LakeId): Loaded<Webcam[]> & { listedAt: numbe
   return { ...toLoaded(result), listedAt: result.dataUpdatedAt };
 }
 
+function useOpenModels(models: readonly ForecastModel[]): ForecastModel[] {
+  return openModels(models, useSetting('isPro'));
+}
+
 /** The only way to a forecast: a locked model is neither requested nor read from the cache. */
 export function useForecasts(lakeId: LakeId, models: readonly ForecastModel[]): ModelForecast[] {
   const address = useBackendAddress();
-  const isPro = useSetting('isPro');
-  const open = openModels(models, isPro);
+  const open = useOpenModels(models);
   const forecasts = useQueries({
     queries: open.map(({ id }) => forecastQuery(address, lakeId, id)),
     combine: allLoaded<ForecastPoint[]>,

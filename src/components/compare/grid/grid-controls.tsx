@@ -12,7 +12,7 @@ import { Segmented } from '../../ui/segmented';
 
 interface GridControlsProps {
   hours: ComparedHour[];
-  firstTime: number;
+  weekday: number;
   quantity: Quantity;
   onQuantity: (quantity: Quantity) => void;
   onJump: (index: number) => void;
@@ -23,7 +23,7 @@ const MORNING = 8;
 
 export function GridControls({
   hours,
-  firstTime,
+  weekday,
   quantity,
   onQuantity,
   onJump,
@@ -31,8 +31,8 @@ export function GridControls({
   const { t, format } = useLocale();
   const days = runsOf(hours, ({ time }) => lakeHour(time).weekday);
 
-  function jumpToDay(weekday: number): void {
-    const day = days.find(({ key }) => key === weekday);
+  function jumpToDay(target: number): void {
+    const day = days.find(({ key }) => key === target);
     if (!day) return;
     const morning = day.items.findIndex(({ time }) => lakeHour(time).hour === MORNING);
     onJump(day.start === 0 ? 0 : day.start + Math.max(morning, 0));
@@ -51,10 +51,10 @@ export function GridControls({
       <Segmented
         label={t('compare.day')}
         options={days.map(({ key }) => key)}
-        nameOf={(weekday) =>
-          weekday === days[0]?.key ? t('compare.today') : format.shortWeekday(weekday)
+        nameOf={(option) =>
+          option === days[0]?.key ? t('compare.today') : format.shortWeekday(option)
         }
-        value={lakeHour(firstTime).weekday}
+        value={weekday}
         onChange={jumpToDay}
         style={layout.grow}
       />

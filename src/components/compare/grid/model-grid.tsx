@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 
+import { lakeHour } from '@/domain/lake-time';
 import { useLocale } from '@/hooks/use-locale';
-import { usePickIndex } from '@/hooks/use-picked-hour';
-import { pickedHourStore } from '@/stores/picked-hour';
+import { usePickIndex, useRestedIndex } from '@/hooks/use-picked-hour';
 import { SPACE } from '@/theme/metrics';
 
 import { Card } from '../../ui/card';
@@ -25,7 +25,7 @@ interface ModelGridProps extends ComparedLake {
 }
 
 /** Columns drawn on each side of those in view. */
-const SPARE_COLUMNS = 4;
+const SPARE_COLUMNS = 3;
 
 export function ModelGrid({
   lakeId,
@@ -43,16 +43,17 @@ export function ModelGrid({
   const [controlsHeight, setControlsHeight] = useState(0);
   const pick = usePickIndex(lakeId, hours.length);
   const inView = (width - sizes.names) / sizes.column;
-  const { first, scrollProps, jumpTo, reveal } = useColumnScroll(
+  const picked = useRestedIndex(lakeId, hours.length);
+  const { first, scrollProps, jumpTo } = useColumnScroll(
     sizes.column,
     hours.length,
     inView,
-    () => hours.findIndex(({ time }) => time === pickedHourStore.getState()[lakeId]),
+    picked,
   );
 
   const from = Math.max(first - SPARE_COLUMNS, 0);
   const drawn = hours.slice(from, first + Math.ceil(inView) + SPARE_COLUMNS);
-  const firstTime = hours[first]?.time ?? 0;
+  const { weekday, dayOfMonth } = lakeHour(hours[first]?.time ?? 0);
   const headHeight = sizes.hours + sizes.verdicts;
   const height = headHeight + forecasts.length * sizes.row;
 
@@ -71,7 +72,7 @@ export function ModelGrid({
       <View onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}>
         <GridControls
           hours={hours}
-          firstTime={firstTime}
+          weekday={weekday}
           quantity={quantity}
           onQuantity={setQuantity}
           onJump={jumpTo}
@@ -91,7 +92,7 @@ export function ModelGrid({
               />
             ))}
             <Animated.View style={pinned}>
-              <GridCorner time={firstTime} sizes={sizes} />
+              <GridCorner weekday={weekday} dayOfMonth={dayOfMonth} sizes={sizes} />
             </Animated.View>
           </View>
           <ScrollView
@@ -125,12 +126,7 @@ export function ModelGrid({
                   onPick={pick}
                 />
               ))}
-              <PickedOutline
-                lakeId={lakeId}
-                hourCount={hours.length}
-                width={sizes.column}
-                onRest={reveal}
-              />
+              <PickedOutline lakeId={lakeId} hourCount={hours.length} width={sizes.column} />
             </View>
           </ScrollView>
         </View>

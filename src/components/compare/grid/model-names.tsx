@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { HOUR, lakeHour } from '@/domain/lake-time';
+import { HOUR, type LakeHour } from '@/domain/lake-time';
 import { useNow } from '@/hooks/use-clock';
 import { useLocale } from '@/hooks/use-locale';
 import { isAwaited } from '@/hooks/weather/loaded';
@@ -66,11 +66,12 @@ export function ModelName({
   );
 }
 
+type GridCornerProps = Pick<LakeHour, 'weekday' | 'dayOfMonth'> & { sizes: GridSizes };
+
 /** Names the day of the first column in view. */
-export function GridCorner({ time, sizes }: { time: number; sizes: GridSizes }): ReactNode {
+export function GridCorner({ weekday, dayOfMonth, sizes }: GridCornerProps): ReactNode {
   const styles = useStyles();
   const { t, format } = useLocale();
-  const { weekday, dayOfMonth } = lakeHour(time);
   return (
     <>
       <View style={[styles.cell, styles.corner, { height: sizes.hours }]}>

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { LakeId } from '@/domain/lakes';
@@ -10,27 +10,11 @@ interface PickedOutlineProps {
   lakeId: LakeId;
   hourCount: number;
   width: number;
-  /** Called once the pick stops moving, so that a drag on the chart does not redraw the grid. */
-  onRest: (index: number) => void;
 }
 
-const REST_MS = 120;
-
-export function PickedOutline({ lakeId, hourCount, width, onRest }: PickedOutlineProps): ReactNode {
+export function PickedOutline({ lakeId, hourCount, width }: PickedOutlineProps): ReactNode {
   const styles = useStyles();
   const index = usePickedIndex(lakeId, hourCount);
-  const rest = useEffectEvent(onRest);
-  const restedAt = useRef(index);
-
-  useEffect(() => {
-    if (index === restedAt.current) return;
-    const timer = setTimeout(() => {
-      restedAt.current = index;
-      rest(index);
-    }, REST_MS);
-    return () => clearTimeout(timer);
-  }, [index]);
-
   return <View style={[styles.outline, { width, transform: [{ translateX: index * width }] }]} />;
 }
 

@@ -1,4 +1,4 @@
-import { useRef, useState, type ComponentProps } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ComponentProps } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { clamp } from '@/domain/numbers';
@@ -10,33 +10,33 @@ interface ColumnScroll {
   first: number;
   scrollProps: ComponentProps<typeof ScrollView>;
   jumpTo: (column: number) => void;
-  /** Scrolls only if the column is not already in view. */
-  reveal: (column: number) => void;
 }
 
+/** Tracks the sideways scroll by column, and brings a newly picked column into view. */
 export function useColumnScroll(
   columnWidth: number,
   count: number,
   inView: number,
-  startAround: () => number,
+  picked: number,
 ): ColumnScroll {
   const ref = useRef<SideScrollRef>(null);
   const lead = Math.floor((inView - 1) / 2);
-  const [scrolledTo, setScrolledTo] = useState(() => startAround() - lead);
+  const [scrolledTo, setScrolledTo] = useState(picked - lead);
   const first = clamp(scrolledTo, 0, count - 1);
 
   function jumpTo(column: number): void {
     const target = clamp(column, 0, Math.max(count - inView, 0));
-    setScrolledTo(Math.round(target));
     ref.current?.scrollTo({ x: target * columnWidth, animated: false });
   }
+
+  const reveal = useEffectEvent((column: number) => {
+    if (column < first || column + 1 > first + inView) jumpTo(column - lead);
+  });
+  useEffect(() => reveal(picked), [picked]);
 
   return {
     first,
     jumpTo,
-    reveal(column) {
-      if (column < first || column + 1 > first + inView) jumpTo(column - lead);
-    },
     scrollProps: {
       ref,
       scrollEventThrottle: 16,
