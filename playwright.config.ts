@@ -19,7 +19,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testDir: 'e2e/tests' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'screenshots', testMatch: 'screenshots/states.spec.ts', use: { deviceScaleFactor: 2 } },
+    { name: 'readme', testMatch: 'screenshots/readme.spec.ts', dependencies: ['screenshots'] },
     { name: 'bench', testDir: 'e2e/bench', timeout: 900_000 },
   ],
 });

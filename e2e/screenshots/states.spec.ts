@@ -1,4 +1,5 @@
 import { test } from '../support/fixtures';
+import { RECORDINGS } from '../support/recordings';
 import { showState, STATES, switchToDark } from '../support/states';
 
 const READERS = [
@@ -7,17 +8,46 @@ const READERS = [
   { language: 'de', unit: 'bft' },
 ];
 
-for (const name of Object.keys(STATES)) {
+const RECORDED_STATES = RECORDINGS.flatMap(({ name, setup }) =>
+  Object.entries({ overview: '/', lake: '/lake/biel', compare: '/lake/biel/compare' }).map(
+    ([screen, route]) => [`recorded-${name}-${screen}`, { route, ...setup }],
+  ),
+);
+
+const save = (page, folder, name) =>
+  page.screenshot({ path: `artifacts/screenshots/${folder}/${name}.png` });
+
+for (const [name, state] of [...Object.entries(STATES), ...RECORDED_STATES]) {
   for (const reader of READERS) {
     test(`${name} in ${reader.language}`, async ({ app, page }) => {
-      await showState({ app, page }, name, reader);
-      const save = (look) =>
-        page.screenshot({ path: `artifacts/screenshots/${reader.language}-${look}/${name}.png` });
-      await save('light');
+      await showState({ app, page }, state, reader);
+      await save(page, `${reader.language}-light`, name);
       await switchToDark(page);
-      await save('dark');
-      await page.setViewportSize({ width: 320, height: 640 });
-      await save('dark-320');
+      await save(page, `${reader.language}-dark`, name);
+    });
+  }
+}
+
+for (const [folder, viewport] of Object.entries({
+  small: { width: 320, height: 900 },
+  wide: { width: 1280, height: 800 },
+})) {
+  for (const name of [
+    'overview-storm',
+    'lake',
+    'lake-short-model',
+    'lake-broken-webcam',
+    'compare',
+    'webcam-stale',
+    'alarms',
+    'editor-errors',
+    'settings',
+    'pro',
+  ]) {
+    test(`${name} on a ${folder} screen`, async ({ app, page }) => {
+      await page.setViewportSize(viewport);
+      await showState({ app, page }, STATES[name], { language: 'de', unit: 'kmh' });
+      await save(page, folder, name);
     });
   }
 }

@@ -51,7 +51,10 @@ export const test = base.extend({
   app: async ({ page, standIn }, provide) => {
     const requests = [];
     const crashes = [];
-    page.on('request', (request) => requests.push(request));
+    const underWay = new Set();
+    page.on('request', (request) => requests.push(request) && underWay.add(request));
+    for (const end of ['requestfinished', 'requestfailed'])
+      page.on(end, (request) => underWay.delete(request));
     page.on('pageerror', (error) => crashes.push(error));
     await standIn.reset();
 
@@ -84,6 +87,18 @@ export const test = base.extend({
       async wait(ms) {
         await standIn.setClock((await page.evaluate(() => Date.now())) + ms);
         await page.clock.fastForward(ms);
+      },
+
+      /** Waits until no request is under way and the page has stopped changing. */
+      async settle() {
+        const content = () => page.locator('body').innerHTML();
+        let before;
+        const isStill = async () => {
+          const [earlier, current] = [before, await content()];
+          before = current;
+          return underWay.size === 0 && current === earlier;
+        };
+        await expect.poll(isStill, { intervals: [400], timeout: 60_000 }).toBe(true);
       },
 
       async leaveAndReturn() {

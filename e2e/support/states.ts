@@ -46,7 +46,10 @@ const TIMELESS_WEBCAM = {
 
 const scrollTo = (locator) => locator.evaluate((element) => element.scrollIntoView());
 const press = (label) => (app, words) => app.button(label(words)).click();
-const showWebcams = (app, words) => scrollTo(app.heading(words.lake.onTheLake));
+const showSection = (name) => async (app, words, page) => {
+  await page.getByRole('table').first().waitFor();
+  await scrollTo(app.heading(words.lake[name]));
+};
 const askStore = (action, outcome) => async (app, words) => {
   await app.button(words.pro[action]).click();
   await app.text(words.pro.outcome[outcome]).waitFor();
@@ -73,18 +76,22 @@ export const STATES = {
     route: '/lake/neuchatel',
     settings: { defaultModelId: 'icon-ch1' },
     now: NOW + 3 * HOUR,
-    act: (app, words) => scrollTo(app.heading(words.lake.hourByHour)),
+    act: showSection('hourByHour'),
   },
-  'lake-webcams-and-table': { route: '/lake/biel', now: NOW + 7 * HOUR, act: showWebcams },
+  'lake-webcams-and-table': {
+    route: '/lake/biel',
+    now: NOW + 7 * HOUR,
+    act: showSection('onTheLake'),
+  },
   'lake-broken-webcam': {
     route: '/lake/neuchatel',
     controls: { camera: 'broken', weather: 'storm', replies: OLD_WATER },
-    act: showWebcams,
+    act: showSection('onTheLake'),
   },
   'lake-no-webcams': {
     route: '/lake/biel',
     controls: { fault: 'empty', faultOn: '/w' },
-    act: showWebcams,
+    act: showSection('onTheLake'),
   },
   'lake-loading': { route: '/lake/biel', controls: { fault: 'hanging' }, isLoading: true },
   'lake-failed': { route: '/lake/biel', controls: { fault: 'failing' } },
@@ -193,8 +200,8 @@ export const STATES = {
   'not-found': { route: '/lake/geneva' },
 };
 
-export async function showState({ app, page }, name, settings) {
-  const { route, act, isLoading, isPassing, ...setup } = STATES[name];
+export async function showState({ app, page }, state, settings) {
+  const { route, act, isLoading, isPassing, ...setup } = state;
   const words = WORDS[settings.language];
   await app.open(route, { ...setup, settings: { ...setup.settings, ...settings } });
   await page.getByRole('heading', { level: 1 }).waitFor();
@@ -203,11 +210,13 @@ export async function showState({ app, page }, name, settings) {
       .getByRole('progressbar')
       .or(app.text(words.nextWind.waiting))
       .or(app.text(words.common.loading, { exact: true }));
-    await page.waitForLoadState('networkidle');
+    await app.settle();
     await expect(waiting).toHaveCount(0);
   }
   await act?.(app, words, page);
+  if (act && !isPassing) await app.settle();
   // These states would end by themselves while they are looked at.
+  if (isLoading) await page.clock.runFor(200);
   if (isLoading || isPassing)
     await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 700);
 }

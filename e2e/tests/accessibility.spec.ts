@@ -13,7 +13,7 @@ async function violationsOn(page) {
 // A passing state would be gone before axe is done. Its parts are in other states too.
 for (const name of Object.keys(STATES).filter((each) => !STATES[each].isPassing)) {
   test(`${name} has no axe violation, light or dark`, async ({ app, page }) => {
-    await showState({ app, page }, name, { language: 'en' });
+    await showState({ app, page }, STATES[name], { language: 'en' });
     await page.clock.resume();
     expect(await violationsOn(page)).toEqual([]);
     await switchToDark(page);

@@ -73,7 +73,7 @@ const CASES = [
 for (const [name, unit] of CASES) {
   for (const language of ['de', 'fr', 'en']) {
     test(`${name} fits 320 pt in ${language} and ${unit}`, async ({ app, page }) => {
-      await showState({ app, page }, name, { language, unit });
+      await showState({ app, page }, STATES[name], { language, unit });
       expect(await page.evaluate(findDamagedWords)).toEqual([]);
     });
   }

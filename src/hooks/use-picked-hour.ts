@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { HOUR } from '@/domain/lake-time';
@@ -9,7 +9,12 @@ import { pickedHourStore, pickHour } from '@/stores/picked-hour';
 
 import { useCurrentHour } from './use-clock';
 
-const REST_MS = 120;
+const DELAYS = {
+  /** At once, but no faster than numbers can be read. */
+  readable: (sinceLastMs: number): number => Math.max(100 - sinceLastMs, 0),
+  /** Once the pick has stopped moving. */
+  atRest: (): number => 120,
+};
 
 function indexOf(time: number | null | undefined, currentHour: number, hourCount: number): number {
   return clamp(((time ?? currentHour) - currentHour) / HOUR, 0, Math.max(hourCount - 1, 0));
@@ -21,20 +26,29 @@ export function usePickedIndex(lakeId: LakeId, hourCount: number): number {
   return useStore(pickedHourStore, (picked) => indexOf(picked[lakeId], currentHour, hourCount));
 }
 
-/** The picked index once it has stopped moving, for what should not flash past under a quick drag. */
-export function useRestedIndex(lakeId: LakeId, hourCount: number): number {
+/** The picked index at a slower pace, which leaves the frames of a quick drag to the cursor. */
+export function usePacedIndex(
+  lakeId: LakeId,
+  hourCount: number,
+  pace: keyof typeof DELAYS,
+): number {
   const [time, setTime] = useState(() => pickedHourStore.getState()[lakeId]);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
+    let followedAt = -Infinity;
     const unsubscribe = pickedHourStore.subscribe((picked) => {
+      const follow = (): void => {
+        followedAt = performance.now();
+        startTransition(() => setTime(picked[lakeId]));
+      };
       clearTimeout(timer);
-      timer = setTimeout(setTime, REST_MS, picked[lakeId]);
+      timer = setTimeout(follow, DELAYS[pace](performance.now() - followedAt));
     });
     return () => {
       unsubscribe();
       clearTimeout(timer);
     };
-  }, [lakeId]);
+  }, [lakeId, pace]);
   return indexOf(time, useCurrentHour(), hourCount);
 }
 

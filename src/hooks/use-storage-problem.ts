@@ -1,11 +1,11 @@
 import { useStore } from 'zustand';
 
-import { alarmsStore } from '@/stores/alarms/alarms';
+import { alarmsStore, retrySync } from '@/stores/alarms/alarms';
 import type { StorageProblem } from '@/stores/saved-store';
 import { settingsStore } from '@/stores/settings';
 
 function resolve(): void {
-  void alarmsStore.resolveProblem();
+  void alarmsStore.resolveProblem().then(retrySync);
   void settingsStore.resolveProblem();
 }
 

@@ -164,8 +164,9 @@ export const de: Words = {
   },
   compare: {
     title: 'Modelle vergleichen',
-    count_one: '{{compared}} von {{count}} Modell',
-    count_other: '{{compared}} von {{count}} Modellen',
+    heading: 'Vergleich',
+    count_one: '{{compared}}/{{count}} Modell',
+    count_other: '{{compared}}/{{count}} Modelle',
     models: 'Modelle',
     chart: 'Modellvergleich pro Stunde',
     grid: 'Stunden und Modelle',

@@ -158,6 +158,7 @@ export const en = {
   },
   compare: {
     title: 'Compare models',
+    heading: 'Compare models',
     count_one: '{{compared}} of {{count}} model',
     count_other: '{{compared}} of {{count}} models',
     models: 'Models',

@@ -165,8 +165,9 @@ export const fr: Words = {
   },
   compare: {
     title: 'Comparer les modèles',
-    count_one: '{{compared}} sur {{count}} modèle',
-    count_other: '{{compared}} des {{count}} modèles',
+    heading: 'Comparaison',
+    count_one: '{{compared}}/{{count}} modèle',
+    count_other: '{{compared}}/{{count}} modèles',
     models: 'Modèles',
     chart: 'Comparaison des modèles heure par heure',
     grid: 'Heures et modèles',

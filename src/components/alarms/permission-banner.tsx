@@ -15,22 +15,19 @@ export function PermissionBanner({ hasAlarms }: { hasAlarms: boolean }): ReactNo
   if (permission === 'unsupported')
     return <Banner {...off} message={t('alarms.permission.unsupported')} />;
   if (!hasAlarms || permission === null || permission === 'granted') return null;
-  // The system settings have no switch for an app that has never asked.
-  if (permission === 'undetermined') {
-    return (
-      <Banner
-        {...off}
-        actions={[{ label: t('alarms.permission.allow'), onPress: () => void ask() }]}
-      />
-    );
-  }
-  if (Platform.OS === 'web') return <Banner {...off} hint={t('alarms.permission.directions')} />;
-  return (
-    <Banner
-      {...off}
-      actions={[
-        { label: t('alarms.permission.openSettings'), onPress: () => void Linking.openSettings() },
-      ]}
-    />
+
+  // iOS's settings have no switch for an app that has never asked.
+  const allow =
+    permission === 'undetermined'
+      ? [{ label: t('alarms.permission.allow'), onPress: () => void ask() }]
+      : [];
+  const openSettings = {
+    label: t('alarms.permission.openSettings'),
+    onPress: () => void Linking.openSettings(),
+  };
+  return Platform.OS === 'web' ? (
+    <Banner {...off} hint={t('alarms.permission.directions')} actions={allow} />
+  ) : (
+    <Banner {...off} actions={[...allow, openSettings]} />
   );
 }

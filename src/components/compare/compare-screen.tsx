@@ -26,7 +26,7 @@ import { ModelGrid } from './grid/model-grid';
 import { ModelSheet } from './model-sheet';
 
 export function CompareScreen({ lakeId }: { lakeId: LakeId }): ReactNode {
-  const { t, language } = useLocale();
+  const { t } = useLocale();
   const isPro = useSetting('isPro');
   const { data: models = [] } = useLakeModels(lakeId);
   const { forecasts, hours, nextWind, obstacle } = useComparison(lakeId);
@@ -46,8 +46,7 @@ export function CompareScreen({ lakeId }: { lakeId: LakeId }): ReactNode {
   return (
     <Screen
       wide
-      title={t('compare.title')}
-      titleVariant={language === 'en' ? 'heading' : 'subheading'}
+      title={t('compare.heading')}
       subtitle={dotted(t(`lakes.${lakeId}`), models.length > 0 && count)}
       parent={`/lake/${lakeId}`}
       actions={

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { NextWind } from '@/domain/next-wind';
 import { useCurrentHour } from '@/hooks/use-clock';
 import { useLocale } from '@/hooks/use-locale';
-import { usePickedIndex } from '@/hooks/use-picked-hour';
+import { usePacedIndex } from '@/hooks/use-picked-hour';
 import { hourInsight } from '@/i18n/comparison-phrases';
 import { capitalised, unbroken } from '@/i18n/text';
 import { SPACE } from '@/theme/metrics';
@@ -26,7 +26,7 @@ function Readout({ lakeId, forecasts, hours, children }: ReadoutProps): ReactNod
   const { t, format, unit } = locale;
   const now = useCurrentHour();
   const isNarrow = useIsNarrow();
-  const hour = hours[usePickedIndex(lakeId, hours.length)];
+  const hour = hours[usePacedIndex(lakeId, hours.length, 'readable')];
   if (!hour) return null;
 
   const { time, agreement, range, spreadKn } = hour;

@@ -6,7 +6,7 @@ import type { ForecastModel } from '@/domain/models';
 import type { NextWind } from '@/domain/next-wind';
 import { useCurrentHour, useNow } from '@/hooks/use-clock';
 import { useLocale } from '@/hooks/use-locale';
-import { usePickedIndex, usePickIndex } from '@/hooks/use-picked-hour';
+import { usePacedIndex, usePickIndex } from '@/hooks/use-picked-hour';
 import { dotted, unbroken } from '@/i18n/text';
 import { resolutionOf } from '@/i18n/wind-phrases';
 import { SPACE } from '@/theme/metrics';
@@ -28,7 +28,7 @@ interface ForecastCardProps extends LakeTimeline {
 function PickedTime({ lakeId, hourCount }: Omit<LakeTimeline, 'hours'>): ReactNode {
   const { format } = useLocale();
   const now = useCurrentHour();
-  const time = now + usePickedIndex(lakeId, hourCount) * HOUR;
+  const time = now + usePacedIndex(lakeId, hourCount, 'readable') * HOUR;
   return (
     <View style={styles.time}>
       <Text tight variant="overline" tone="muted">

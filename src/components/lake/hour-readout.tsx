@@ -5,7 +5,7 @@ import { namedWind } from '@/domain/direction';
 import { knownGust } from '@/domain/forecast';
 import { gustLevel, shownForce } from '@/domain/wind-strength';
 import { useLocale } from '@/hooks/use-locale';
-import { usePickedIndex } from '@/hooks/use-picked-hour';
+import { usePacedIndex } from '@/hooks/use-picked-hour';
 import { DASH, spaced } from '@/i18n/text';
 import { ICON, SPACE } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
@@ -48,7 +48,7 @@ function Figure({ label, value, suffix, symbol, note }: FigureProps): ReactNode 
 export function HourReadout({ lakeId, hours, hourCount }: LakeTimeline): ReactNode {
   const styles = useStyles();
   const { t, format, unit } = useLocale();
-  const index = usePickedIndex(lakeId, hourCount);
+  const index = usePacedIndex(lakeId, hourCount, 'readable');
   const point = hours[index]?.point ?? null;
   const gustKn = point && knownGust(point);
   const dirDeg = point?.dirDeg ?? null;

@@ -124,7 +124,6 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: SPACE.sm,
     paddingVertical: 2,
     borderRadius: RADIUS.sticker,
-    overflow: 'hidden',
   },
   reach: { position: 'absolute', height: 2, borderRadius: 1, backgroundColor: palette.neutral },
 }));

@@ -72,8 +72,8 @@ function DayHead({
 export function HourTable({ lakeId, hours: latest }: HourTableProps): ReactNode {
   const { format } = useLocale();
   const now = useCurrentHour();
-  // When another model is picked, the chart answers first.
-  const hours = useDeferredValue(latest);
+  // Rendered between frames, so that the chart can be used meanwhile.
+  const hours = useDeferredValue(latest, []);
   const topKn = Math.max(
     LOWEST_TOP_KN,
     ...hours.map(({ point }) => (point ? (knownGust(point) ?? point.windKn) : 0)),

@@ -4,7 +4,7 @@ import { HOUR } from '@/domain/lake-time';
 import { isDaylightHour } from '@/domain/sun';
 import { useCurrentHour } from '@/hooks/use-clock';
 import { useLocale } from '@/hooks/use-locale';
-import { useRestedIndex } from '@/hooks/use-picked-hour';
+import { usePacedIndex } from '@/hooks/use-picked-hour';
 import type { Refresh } from '@/hooks/weather/use-freshness';
 
 import type { LakeTimeline } from './lake-timeline';
@@ -26,7 +26,7 @@ export function LakeFrame({ timeline, pull, children }: LakeFrameProps): ReactNo
   const { t } = useLocale();
   const { lakeId, hours, hourCount } = timeline;
   const isNarrow = useIsNarrow();
-  const index = useRestedIndex(lakeId, hourCount);
+  const index = usePacedIndex(lakeId, hourCount, 'atRest');
   const time = useCurrentHour() + index * HOUR;
   const weather = sceneWeather(hours[index]?.point?.windKn, isDaylightHour(lakeId, time));
   return (

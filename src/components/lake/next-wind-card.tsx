@@ -26,11 +26,20 @@ const BAND: Record<NextWind['kind'], string> = {
 /** About as many letters as fit one line at the full size. */
 const LONG_HEADLINE = 16;
 
+function Headline({ text }: { text: string }): ReactNode {
+  const isNarrow = useIsNarrow();
+  return (
+    <Text level={2} variant={isNarrow || text.length > LONG_HEADLINE ? 'compactTitle' : 'title'}>
+      {/* Where it takes two lines, a word joiner keeps the hours together. */}
+      {isNarrow ? text.replace('–', '–\u2060') : text}
+    </Text>
+  );
+}
+
 export function NextWindCard({ nextWind }: { nextWind: NextWind | undefined }): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const now = useCurrentHour();
-  const isNarrow = useIsNarrow();
   const phrases = nextWind && nextWindPhrases(locale, nextWind, now);
   return (
     <Card>
@@ -49,19 +58,13 @@ export function NextWindCard({ nextWind }: { nextWind: NextWind | undefined }): 
       </CardBand>
       {phrases ? (
         <View style={styles.body}>
+          <Headline text={unbroken(phrases.headline)} />
           <View style={layout.row}>
-            <Text
-              level={2}
-              variant={
-                isNarrow || phrases.headline.length > LONG_HEADLINE ? 'compactTitle' : 'title'
-              }
-              style={layout.fill}
-            >
-              {unbroken(phrases.headline)}
+            <Text tone="muted" style={layout.fill}>
+              {unbroken(phrases.story)}
             </Text>
             <GustSymbol gustKn={nextWind.gustKn} size={SPACE.xl} />
           </View>
-          <Text tone="muted">{unbroken(phrases.story)}</Text>
         </View>
       ) : (
         <Skeleton

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 
 import { KEYLINE, RADIUS, SPACE } from '@/theme/metrics';
-import { printed, themedStyles } from '@/theme/theme';
+import { printed, SchemeContext, themedStyles } from '@/theme/theme';
 
 import { layout } from './layout';
 import { Infographic } from './infographic';
@@ -26,10 +26,14 @@ export function Card({ link, style, children }: CardProps): ReactNode {
   );
 }
 
-/** The coloured strip across the top of a card. */
+/** The coloured strip across the top of a card. It is light in both themes. */
 export function CardBand({ color, children }: { color: string; children: ReactNode }): ReactNode {
   const styles = useStyles();
-  return <View style={[layout.apart, styles.band, { backgroundColor: color }]}>{children}</View>;
+  return (
+    <View style={[layout.apart, styles.band, { backgroundColor: color }]}>
+      <SchemeContext value="light">{children}</SchemeContext>
+    </View>
+  );
 }
 
 /** A line at the bottom of a card, under a divider. */

@@ -31,7 +31,9 @@ export function ControlRow({ label, error, children }: ControlRowProps): ReactNo
   const styles = useStyles();
   return (
     <View style={[layout.apart, styles.row]}>
-      <Text variant="body">{label}</Text>
+      <Text variant="body" style={styles.label}>
+        {label}
+      </Text>
       <View style={[layout.row, styles.trailing]}>{children}</View>
       {error !== undefined && (
         <View style={styles.error}>
@@ -102,6 +104,7 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: SPACE.xs,
   },
   pressable: { paddingVertical: SPACE.sm, outlineOffset: -3, borderRadius: RADIUS.card },
+  label: { flexShrink: 1, paddingVertical: SPACE.xs },
   error: { width: '100%', paddingVertical: SPACE.xs },
   trailing: { marginLeft: 'auto' },
 }));

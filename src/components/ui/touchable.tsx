@@ -1,6 +1,7 @@
 import { Link, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -47,7 +48,7 @@ export function Touchable({
       onPress={() => onPress?.()}
       onKeyDown={(event) => {
         // In a browser only buttons answer the space bar by themselves.
-        if (role === 'button' || event.nativeEvent.key !== ' ' || props.disabled) return;
+        if (Platform.OS !== 'web' || role === 'button' || event.nativeEvent.key !== ' ') return;
         event.preventDefault();
         onPress?.();
       }}

@@ -15,6 +15,10 @@ export function useIsNarrow(): boolean {
   return useWindowDimensions().width / useTightScale() < NARROW_BELOW;
 }
 
+export function useIsWide(): boolean {
+  return useWindowDimensions().width > COLUMN_WIDTH.regular;
+}
+
 /** The width inside a card. It starts from the window's, so the first frame is already drawn. */
 export function useCardWidth(
   column: keyof typeof COLUMN_WIDTH,

@@ -17,11 +17,13 @@ import { Icon } from '../ui/icon';
 import { layout } from '../ui/layout';
 import { Sticker } from '../ui/sticker';
 import { Text } from '../ui/text';
+import { useIsWide } from '../ui/use-layout';
 
 export function WebcamThumbnail({ lakeId, webcam }: { lakeId: LakeId; webcam: Webcam }): ReactNode {
   const styles = useStyles();
   const { muted } = usePalette();
   const { t, format } = useLocale();
+  const isWide = useIsWide();
   const now = useNow();
   const load = usePicture(lakeId, webcam);
   const { shown, isUnavailable } = load;
@@ -41,7 +43,7 @@ export function WebcamThumbnail({ lakeId, webcam }: { lakeId: LakeId; webcam: We
   return (
     <Card
       link={{ href, label: listed(webcam.title, t('webcam.title'), failure, status, warning) }}
-      style={styles.card}
+      style={isWide ? styles.third : styles.card}
     >
       <View style={[layout.centre, styles.picture]}>
         <View style={[StyleSheet.absoluteFill, isUnavailable && styles.dimmed]}>
@@ -75,6 +77,7 @@ export function WebcamThumbnail({ lakeId, webcam }: { lakeId: LakeId; webcam: We
 
 const useStyles = themedStyles((palette) => ({
   card: { width: 204 },
+  third: { width: '32.3%' },
   picture: { gap: SPACE.xs, height: 114, backgroundColor: palette.divider },
   dimmed: { opacity: 0.25 },
   sticker: {

@@ -102,7 +102,6 @@ const styles = StyleSheet.create({
     margin: CELL_MARGIN,
     paddingTop: 3,
     borderRadius: RADIUS.cell,
-    overflow: 'hidden',
     textAlign: 'center',
   },
   overlay: { position: 'absolute', pointerEvents: 'none' },

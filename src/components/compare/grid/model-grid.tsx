@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 
 import { lakeHour } from '@/domain/lake-time';
 import { useLocale } from '@/hooks/use-locale';
-import { usePickIndex, useRestedIndex } from '@/hooks/use-picked-hour';
+import { usePickIndex, usePacedIndex } from '@/hooks/use-picked-hour';
 import { SPACE } from '@/theme/metrics';
 
 import { Card } from '../../ui/card';
@@ -25,7 +25,8 @@ interface ModelGridProps extends ComparedLake {
 }
 
 /** Columns drawn on each side of those in view. */
-const SPARE_COLUMNS = 3;
+const SPARE_COLUMNS = 6;
+const COLUMN_BATCH = 4;
 
 export function ModelGrid({
   lakeId,
@@ -43,7 +44,7 @@ export function ModelGrid({
   const [controlsHeight, setControlsHeight] = useState(0);
   const pick = usePickIndex(lakeId, hours.length);
   const inView = (width - sizes.names) / sizes.column;
-  const picked = useRestedIndex(lakeId, hours.length);
+  const picked = usePacedIndex(lakeId, hours.length, 'atRest');
   const { first, scrollProps, jumpTo } = useColumnScroll(
     sizes.column,
     hours.length,
@@ -51,8 +52,10 @@ export function ModelGrid({
     picked,
   );
 
-  const from = Math.max(first - SPARE_COLUMNS, 0);
-  const drawn = hours.slice(from, first + Math.ceil(inView) + SPARE_COLUMNS);
+  // New columns are rendered in batches and between frames, while they are still out of view.
+  const drawnFor = useDeferredValue(Math.round(first / COLUMN_BATCH) * COLUMN_BATCH);
+  const from = Math.max(drawnFor - SPARE_COLUMNS, 0);
+  const drawn = hours.slice(from, drawnFor + Math.ceil(inView) + SPARE_COLUMNS);
   const { weekday, dayOfMonth } = lakeHour(hours[first]?.time ?? 0);
   const headHeight = sizes.hours + sizes.verdicts;
   const height = headHeight + forecasts.length * sizes.row;
