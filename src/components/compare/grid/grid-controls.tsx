@@ -9,6 +9,7 @@ import { useLocale } from '@/hooks/use-locale';
 import type { Quantity } from './grid-sizes';
 import { layout } from '../../ui/layout';
 import { Segmented } from '../../ui/segmented';
+import { useTightScale } from '../../ui/use-layout';
 
 interface GridControlsProps {
   hours: ComparedHour[];
@@ -29,6 +30,7 @@ export function GridControls({
   onJump,
 }: GridControlsProps): ReactNode {
   const { t, format } = useLocale();
+  const scale = useTightScale();
   const days = runsOf(hours, ({ time }) => lakeHour(time).weekday);
 
   function jumpToDay(target: number): void {
@@ -46,7 +48,7 @@ export function GridControls({
         nameOf={(option) => t(`wind.${option}`)}
         value={quantity}
         onChange={onQuantity}
-        style={layout.grow}
+        style={[layout.grow, { width: 116 * scale }]}
       />
       <Segmented
         label={t('compare.day')}
@@ -56,7 +58,7 @@ export function GridControls({
         }
         value={weekday}
         onChange={jumpToDay}
-        style={layout.grow}
+        style={[layout.grow, { width: 196 * scale }]}
       />
     </View>
   );

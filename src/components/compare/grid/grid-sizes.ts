@@ -1,7 +1,11 @@
+import { TYPE } from '@/theme/type';
+
 export interface GridSizes {
   names: number;
   column: number;
   row: number;
+  /** The type size in a cell. */
+  number: number;
   /** The two header rows. */
   hours: number;
   verdicts: number;
@@ -15,6 +19,7 @@ export function gridSizes(textScale: number): GridSizes {
     names: grown(100),
     column: grown(54),
     row: grown(44),
+    number: grown(TYPE.callout.fontSize),
     hours: grown(28),
     verdicts: grown(44),
   };

@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Text as NativeText, StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
 import { knownGust } from '@/domain/forecast';
 import { bandOf, gustLevel } from '@/domain/wind-strength';
 import { useLocale } from '@/hooks/use-locale';
 import type { ModelForecast } from '@/hooks/weather/use-lake-data';
-import { listed, spaced } from '@/i18n/text';
+import { DASH, listed, spaced } from '@/i18n/text';
 import { BAND_COLORS, INKS } from '@/theme/colors';
 import { ICON, RADIUS, SPACE } from '@/theme/metrics';
+import { usePalette } from '@/theme/theme';
 
-import type { Quantity } from './grid-sizes';
+import { type GridSizes, type Quantity } from './grid-sizes';
 import type { HourColumnProps } from './hour-head';
-import { Text } from '../../ui/text';
 import { Infographic } from '../../ui/infographic';
+import { Text } from '../../ui/text';
 import { arrowPath } from '../../wind/arrow-shape';
 import { GustSymbol } from '../../wind/gust-symbol';
 
@@ -22,10 +23,18 @@ interface HourCellsProps extends HourColumnProps {
   quantity: Quantity;
 }
 
-const CELL_MARGIN = 1;
 const ARROW_FROM_BOTTOM = 12;
 
-/** One hour of every model. Its arrows are one path, since a column is drawn while scrolling. */
+/** A stroke with round joins grows this rectangle into the cell. */
+function cellPath(row: number, sizes: GridSizes): string {
+  const inset = 1 + RADIUS.cell;
+  return `M${inset} ${row * sizes.row + inset}H${sizes.column - inset}v${sizes.row - 2 * inset}H${inset}z`;
+}
+
+/**
+ * One hour of every model. Columns are mounted while the grid scrolls, so rather than a view for
+ * each cell, the numbers are the lines of one text over one drawing.
+ */
 export function HourCells({
   hour,
   index,
@@ -35,22 +44,28 @@ export function HourCells({
   onPick,
 }: HourCellsProps): ReactNode {
   const { t, format, unit } = useLocale();
+  const { muted } = usePalette();
+  const size = { width: sizes.column, height: forecasts.length * sizes.row };
   const cells = hour.points.map((point, row) => {
     const kn = point && (quantity === 'wind' ? point.windKn : knownGust(point));
+    if (!point || kn === null) return null;
     return {
+      row,
       kn,
-      dirDeg: kn === null ? null : (point?.dirDeg ?? null),
+      dirDeg: point.dirDeg,
+      band: bandOf(kn, unit),
       y: (row + 1) * sizes.row - ARROW_FROM_BOTTOM,
     };
   });
-  const arrows = cells.map(({ dirDeg, y }) =>
+  const filled = cells.filter((cell) => cell !== null);
+  const arrows = filled.map(({ dirDeg, y }) =>
     dirDeg === null ? '' : arrowPath(sizes.column / 2, y, ICON.sm, dirDeg),
   );
-  const readings = cells.map(({ kn, dirDeg }, row) =>
+  const readings = cells.map((cell, row) =>
     spaced(
       forecasts[row]?.model.name,
-      kn === null ? t('wind.noData') : format.speed(kn),
-      dirDeg !== null && format.degrees(dirDeg),
+      cell ? format.speed(cell.kn) : t('wind.noData'),
+      cell && cell.dirDeg !== null && format.degrees(cell.dirDeg),
     ),
   );
 
@@ -60,49 +75,53 @@ export function HourCells({
       label={listed(spaced(t(`wind.${quantity}`), format.clock(hour.time)), ...readings)}
       onPress={() => onPick(index)}
       style={[
-        styles.column,
-        { top: sizes.hours + sizes.verdicts, left: index * sizes.column, width: sizes.column },
+        styles.placed,
+        size,
+        { top: sizes.hours + sizes.verdicts, left: index * sizes.column },
       ]}
     >
-      {cells.map(({ kn }, row) => (
-        <Text
-          key={row}
-          strong
-          tight
-          tone={kn === null ? 'muted' : 'black'}
-          style={[
-            styles.cell,
-            {
-              height: sizes.row - 2 * CELL_MARGIN,
-              backgroundColor: kn === null ? INKS.none : BAND_COLORS[bandOf(kn, unit)],
-            },
-          ]}
-        >
-          {format.bareSpeed(kn)}
-        </Text>
-      ))}
-      <Svg width={sizes.column} height={cells.length * sizes.row} style={styles.overlay}>
+      <Svg {...size} style={styles.placed}>
+        {[...new Set(filled.map(({ band }) => band))].map((band) => (
+          <Path
+            key={band}
+            d={filled.map((cell) => (cell.band === band ? cellPath(cell.row, sizes) : '')).join('')}
+            fill={BAND_COLORS[band]}
+            stroke={BAND_COLORS[band]}
+            strokeWidth={2 * RADIUS.cell}
+            strokeLinejoin="round"
+          />
+        ))}
         <Path d={arrows.join('')} fill={INKS.black} />
       </Svg>
-      {quantity === 'gusts' &&
-        cells
-          .filter(({ kn }) => gustLevel(kn))
-          .map(({ kn, y }) => (
-            <View key={y} style={[styles.overlay, { top: y - ICON.sm / 2, right: SPACE.xs }]}>
-              <GustSymbol gustKn={kn} size={ICON.sm} />
-            </View>
-          ))}
+      <Text
+        strong
+        allowFontScaling={false}
+        tone="black"
+        style={[styles.numbers, { fontSize: sizes.number, lineHeight: sizes.row }]}
+      >
+        {cells.flatMap((cell, row) => [
+          row > 0 && '\n',
+          cell ? (
+            format.bareSpeed(cell.kn)
+          ) : (
+            <NativeText key={row} style={{ color: muted }}>
+              {DASH}
+            </NativeText>
+          ),
+        ])}
+      </Text>
+      {filled
+        .filter(({ kn }) => quantity === 'gusts' && gustLevel(kn))
+        .map(({ kn, y }) => (
+          <View key={y} style={[styles.placed, { top: y - ICON.sm / 2, right: SPACE.xs }]}>
+            <GustSymbol gustKn={kn} size={ICON.sm} />
+          </View>
+        ))}
     </Infographic>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { position: 'absolute' },
-  cell: {
-    margin: CELL_MARGIN,
-    paddingTop: 3,
-    borderRadius: RADIUS.cell,
-    textAlign: 'center',
-  },
-  overlay: { position: 'absolute', pointerEvents: 'none' },
+  placed: { position: 'absolute' },
+  numbers: { top: -SPACE.sm, textAlign: 'center' },
 });

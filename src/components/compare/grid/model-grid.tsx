@@ -1,7 +1,8 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
-import { lakeHour } from '@/domain/lake-time';
+import { DAY, lakeHour } from '@/domain/lake-time';
 import { useLocale } from '@/hooks/use-locale';
 import { usePickIndex, usePacedIndex } from '@/hooks/use-picked-hour';
 import { SPACE } from '@/theme/metrics';
@@ -9,6 +10,7 @@ import { SPACE } from '@/theme/metrics';
 import { Card } from '../../ui/card';
 import { useCardWidth, useTightScale } from '../../ui/use-layout';
 import type { ComparedLake } from '../compared-lake';
+import { ColumnsInView } from './columns-in-view';
 import { GridControls } from './grid-controls';
 import { gridSizes, type Quantity } from './grid-sizes';
 import { HourCells } from './hour-cells';
@@ -23,10 +25,6 @@ interface ModelGridProps extends ComparedLake {
   scrollY: Animated.Value;
   top: number;
 }
-
-/** Columns drawn on each side of those in view. */
-const SPARE_COLUMNS = 6;
-const COLUMN_BATCH = 4;
 
 export function ModelGrid({
   lakeId,
@@ -52,11 +50,11 @@ export function ModelGrid({
     picked,
   );
 
-  // New columns are rendered in batches and between frames, while they are still out of view.
-  const drawnFor = useDeferredValue(Math.round(first / COLUMN_BATCH) * COLUMN_BATCH);
-  const from = Math.max(drawnFor - SPARE_COLUMNS, 0);
-  const drawn = hours.slice(from, drawnFor + Math.ceil(inView) + SPARE_COLUMNS);
-  const { weekday, dayOfMonth } = lakeHour(hours[first]?.time ?? 0);
+  const { weekday, dayOfMonth } = useStore(first, (column) => {
+    const { day } = lakeHour((hours[column] ?? hours[0])?.time ?? 0);
+    // Noon stands for its whole day, so that this changes only when the day does.
+    return lakeHour(day * DAY + DAY / 2);
+  });
   const headHeight = sizes.hours + sizes.verdicts;
   const height = headHeight + forecasts.length * sizes.row;
 
@@ -107,28 +105,32 @@ export function ModelGrid({
           >
             <View style={{ width: hours.length * sizes.column, height }}>
               <Animated.View style={pinned}>
-                {drawn.map((hour, offset) => (
-                  <HourHead
+                <ColumnsInView first={first} count={inView}>
+                  {hours.map((hour, index) => (
+                    <HourHead
+                      key={hour.time}
+                      lakeId={lakeId}
+                      hour={hour}
+                      index={index}
+                      sizes={sizes}
+                      onPick={pick}
+                    />
+                  ))}
+                </ColumnsInView>
+              </Animated.View>
+              <ColumnsInView first={first} count={inView}>
+                {hours.map((hour, index) => (
+                  <HourCells
                     key={hour.time}
-                    lakeId={lakeId}
                     hour={hour}
-                    index={from + offset}
+                    index={index}
+                    forecasts={forecasts}
+                    quantity={quantity}
                     sizes={sizes}
                     onPick={pick}
                   />
                 ))}
-              </Animated.View>
-              {drawn.map((hour, offset) => (
-                <HourCells
-                  key={hour.time}
-                  hour={hour}
-                  index={from + offset}
-                  forecasts={forecasts}
-                  quantity={quantity}
-                  sizes={sizes}
-                  onPick={pick}
-                />
-              ))}
+              </ColumnsInView>
               <PickedOutline lakeId={lakeId} hourCount={hours.length} width={sizes.column} />
             </View>
           </ScrollView>

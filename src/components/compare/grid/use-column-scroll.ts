@@ -1,13 +1,14 @@
 import { useEffect, useEffectEvent, useRef, useState, type ComponentProps } from 'react';
 import type { ScrollView } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
 
 import { clamp } from '@/domain/numbers';
 
 import type { SideScrollRef } from '../../ui/side-scroll';
 
 interface ColumnScroll {
-  /** The first column of which most is in view. */
-  first: number;
+  /** The first column that is mostly in view. In a store, so that scrolling renders only columns. */
+  first: StoreApi<number>;
   scrollProps: ComponentProps<typeof ScrollView>;
   jumpTo: (column: number) => void;
 }
@@ -21,16 +22,16 @@ export function useColumnScroll(
 ): ColumnScroll {
   const ref = useRef<SideScrollRef>(null);
   const lead = Math.floor((inView - 1) / 2);
-  const [scrolledTo, setScrolledTo] = useState(picked - lead);
-  const first = clamp(scrolledTo, 0, count - 1);
+  const [first] = useState(() => createStore(() => Math.max(picked - lead, 0)));
 
   function jumpTo(column: number): void {
-    const target = clamp(column, 0, Math.max(count - inView, 0));
-    ref.current?.scrollTo({ x: target * columnWidth, animated: false });
+    const x = clamp(column, 0, Math.max(count - inView, 0)) * columnWidth;
+    ref.current?.scrollTo({ x, animated: false });
   }
 
   const reveal = useEffectEvent((column: number) => {
-    if (column < first || column + 1 > first + inView) jumpTo(column - lead);
+    const place = column - first.getState();
+    if (place < 0 || place + 1 > inView) jumpTo(column - lead);
   });
   useEffect(() => reveal(picked), [picked]);
 
@@ -41,9 +42,9 @@ export function useColumnScroll(
       ref,
       scrollEventThrottle: 16,
       // Nothing can be scrolled to before the content has its size.
-      onContentSizeChange: () => jumpTo(first),
+      onContentSizeChange: () => jumpTo(first.getState()),
       onScroll: ({ nativeEvent }) =>
-        setScrolledTo(Math.round(nativeEvent.contentOffset.x / columnWidth)),
+        first.setState(Math.max(Math.round(nativeEvent.contentOffset.x / columnWidth), 0)),
     },
   };
 }
