@@ -99,10 +99,10 @@ test('"Bise, 12 kn, weekends" takes four taps from a lake, and a double tap save
   await app.link('Add an alarm for this lake').click();
   await app.radio('Bise').click();
   await app.button('Weekends').click();
-  await expect(app.text('Would match Saturday 08:00 · 18 kn NE')).toBeVisible();
+  await expect(app.text('Would match on Saturday 08:00 · 18 kn NE')).toBeVisible();
   await app.button('Save alarm').evaluate((button) => [button.click(), button.click()]);
 
-  await expect(app.text('Next match Saturday 08:00')).toBeVisible();
+  await expect(app.text('Next match on Saturday 08:00')).toBeVisible();
   expect(await held(standIn)).toMatchObject([
     { lakeId: 'murten', minWindKn: 12, dirFrom: 20, dirTo: 90, weekdays: [6, 7] },
   ]);

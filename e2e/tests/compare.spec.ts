@@ -95,7 +95,7 @@ test('the grid switches to gusts, and a name lifts its line', async ({ app, page
   await app.open('/lake/biel/compare', { controls: { replies } });
   await expect(app.text('Directions split.')).toBeVisible();
   await app.radio('Gusts').click();
-  await expect(column(page, 'Gusts 10:00')).toHaveText('26–');
+  await expect(column(page, 'Gusts 10:00')).toHaveText('26 –');
   await expect(grid(page).getByTestId('strong-gusts')).toHaveCount(1);
 
   const liftedLine = page.getByRole('slider').locator('path[stroke-width="3"]');

@@ -145,3 +145,13 @@ test('a storm is no invitation', async ({ app }) => {
   await expect(app.link('Lake Biel')).toContainText('Storm now until 21:00');
   await expect(app.link('Lake Biel').getByTestId('storm-gusts')).toHaveCount(2);
 });
+
+test('a refresh gives up after one timeout, however many models wait', async ({ app, standIn }) => {
+  await app.open('/', { pro: true });
+  await expect.poll(app.cachedKeys).toHaveLength(50);
+  await standIn.set({ fault: 'hanging' });
+  await app.button('Refresh').click();
+  await app.wait(10_000);
+  await expect(app.button('Refresh')).toHaveAttribute('aria-busy', 'false');
+  await expect(app.text('as of 10:20')).toBeVisible();
+});

@@ -54,9 +54,9 @@ for (const [unit, wind, gust] of [
 
     await app.link('Compare models').click();
     await expect(app.text(`Median ${wind} ${unit}`)).toBeVisible();
-    await expect(app.button(/^Wind 10:00/)).toHaveText(wind + wind);
+    await expect(app.button(/^Wind 10:00/)).toHaveText(`${wind} ${wind}`);
     await app.radio('Gusts').click();
-    await expect(app.button(/^Gusts 10:00/)).toHaveText(gust + gust);
+    await expect(app.button(/^Gusts 10:00/)).toHaveText(`${gust} ${gust}`);
   });
 }
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { parseBackendAddress } from '@/domain/backend-address';
 import { failureKind } from '@/services/backend/backend-error';
@@ -14,8 +14,7 @@ interface AddressForm {
   text: string;
   type: (text: string) => void;
   isChecking: boolean;
-  isSaved: boolean;
-  error: string | undefined;
+  problem: string | undefined;
   /** Saves the address if it is well formed and a backend answers there. */
   check: () => void;
   /** Offered when only the answer was missing: the server may be down just now. */
@@ -23,46 +22,51 @@ interface AddressForm {
   reset: () => void;
 }
 
-export function useAddressForm(): AddressForm {
+export function useAddressForm(onSaved: () => void): AddressForm {
   const { t } = useLocale();
   const { allowsHttp } = useServices();
   const lakeId = useFirstLake();
   const [text, setText] = useState(useBackendAddress() ?? '');
-  const [stage, setStage] = useState<'typing' | 'checking' | 'saved'>('typing');
-  const [error, setError] = useState<string>();
+  const [isChecking, setIsChecking] = useState(false);
+  const [accepted, setAccepted] = useState<{ backendAddress: string | null }>();
+  const [problem, setProblem] = useState<string>();
   const parsed = parseBackendAddress(text, allowsHttp);
 
-  function save(backendAddress: string | null): void {
-    changeSettings({ backendAddress });
-    setStage('saved');
-  }
+  const save = (backendAddress: string | null): void => setAccepted({ backendAddress });
+  const leave = useEffectEvent(onSaved);
+
+  // In an effect, so that leaving during the check saves nothing.
+  useEffect(() => {
+    if (!accepted) return;
+    changeSettings(accepted);
+    leave();
+  }, [accepted]);
 
   function refuse(message: string): void {
-    setError(message);
-    setStage('typing');
+    setProblem(message);
+    setIsChecking(false);
   }
 
   return {
     text,
-    error,
-    isChecking: stage === 'checking',
-    isSaved: stage === 'saved',
+    problem,
+    isChecking,
     type(next) {
       setText(next);
-      setError(undefined);
+      setProblem(undefined);
     },
     check() {
       if ('problem' in parsed) {
         refuse(t(`backend.problems.${parsed.problem}`));
         return;
       }
-      setStage('checking');
+      setIsChecking(true);
       getModels(parsed.address, lakeId).then(
         () => save(parsed.address),
-        (error_: unknown) => refuse(t(`status.cause.${failureKind(error_)}`)),
+        (error: unknown) => refuse(t(`status.cause.${failureKind(error)}`)),
       );
     },
-    saveAnyway: error !== undefined && 'address' in parsed ? () => save(parsed.address) : null,
+    saveAnyway: problem !== undefined && 'address' in parsed ? () => save(parsed.address) : null,
     reset: () => save(null),
   };
 }

@@ -45,7 +45,7 @@ export function outlookPhrase(
   if (outlook.match) {
     const { time, windKn, dirDeg } = outlook.match;
     return {
-      lead: t(matchKey, { when: format.dayAndClock(time, now) }),
+      lead: t(matchKey, { day: format.onDay(time, now), time: format.clock(time) }),
       detail: spaced(format.speed(windKn), dirDeg !== null && format.compassLetters(dirDeg)),
     };
   }

@@ -46,7 +46,7 @@ export const de: Words = {
   wind: {
     wind: 'Wind',
     gusts: 'Böen',
-    from: 'Aus',
+    from: 'Woher',
     gustsOf: 'Böen {{speed}}',
     noData: 'keine Daten',
     local: { bise: 'Bise', westerly: 'Westwind', joran: 'Joran' },
@@ -114,7 +114,7 @@ export const de: Words = {
     stormAt: 'Sturm {{when}}',
     nowUntil: 'jetzt bis {{time}}',
     light: 'Wenig Wind',
-    lightShort: 'Tagsüber schwach, {{day}} bis {{speed}}',
+    lightShort: 'Tagsüber höchstens {{speed}} ({{day}})',
     brief: 'Nur kurz Wind',
     briefShort: 'Tagsüber nur kurz {{speed}}, {{day}}',
     peak: 'Bei Tageslicht sind es höchstens {{speed}}, {{day}} um {{time}}.',
@@ -244,7 +244,7 @@ export const de: Words = {
       offUnsynced: 'Noch nicht übermittelt, läutet vielleicht noch',
       rang: 'Hat heute um {{time}} geläutet',
       modelMissing: 'Läutet nicht: Das Modell fehlt für diesen See',
-      match: 'Passt {{when}}',
+      match: 'Passender Wind {{day}} um {{time}}',
       noMatch: 'Kein Treffer in den nächsten drei Tagen',
       noMatchUntil: 'Kein Treffer bis zum Ende der Prognose, {{when}}',
       watching: 'Wartet auf deinen Wind',
@@ -288,7 +288,7 @@ export const de: Words = {
     startHour: 'Beginn',
     endHour: 'Ende',
     consensusHint: 'Der Median aller Modelle',
-    wouldMatch: 'Würde {{when}} passen',
+    wouldMatch: 'Würde {{day}} um {{time}} passen',
     noPreview: 'Keine Prognose für die Vorschau',
     incomplete: 'Für die Vorschau fehlen gültige Angaben',
     save: 'Alarm speichern',
@@ -302,7 +302,7 @@ export const de: Words = {
     problems: {
       minWindNotNumber: 'Der Mindestwind muss eine Zahl sein, etwa {{example}}.',
       minWindRange: 'Der Mindestwind muss zwischen {{min}} und {{max}} liegen.',
-      notAForce: 'Beaufort ist eine ganze Zahl von {{min}} bis {{max}}.',
+      notAForce: 'Gib eine ganze Zahl von {{min}} bis {{max}} ein.',
       maxGustNotNumber: 'Die Böenlimite muss eine Zahl sein, etwa {{example}}.',
       maxGustBelowWind: 'Die Böenlimite darf nicht unter dem Mindestwind von {{wind}} liegen.',
       modelHasNoGusts:
@@ -355,7 +355,7 @@ export const de: Words = {
     stormGusts: 'Böen über {{speed}}, die Schwelle der Sturmwarnung.',
     coloursTitle: 'So liest du die Farben',
     colours:
-      'Jede Farbe ist eine Beaufort-Stärke. Pfeile zeigen, wohin der Wind weht; Buchstaben und Grad, woher er kommt. Pink markiert die nächsten mindestens zwei Stunden bei Tageslicht ab {{speed}}.',
+      'Jede Farbe ist eine Beaufort-Stärke. Pfeile zeigen, wohin der Wind weht; Buchstaben und Grad, woher er kommt. Pink markiert das nächste Windfenster: mindestens zwei Stunden bei Tageslicht ab {{speed}}.',
     agreement:
       'Die Streuung ist der Abstand zwischen dem stärksten und dem schwächsten Modell einer Stunde. Dafür braucht es mindestens zwei Modelle.',
     sourcesTitle: 'Datenquellen',

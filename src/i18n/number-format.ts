@@ -17,6 +17,8 @@ export interface NumberFormat {
   bareRange(minKn: number, maxKn: number): string;
   range(minKn: number, maxKn: number): string;
   spread(kn: number): string;
+  /** One of the app's fixed levels. They lie inside a force, so Beaufort also names the knots. */
+  level(kn: number): string;
   bareThreshold(kn: number): string;
   threshold(kn: number): string;
   forceName(force: number): string;
@@ -40,6 +42,8 @@ export function createNumberFormat(t: Translate, language: Language, unit: Unit)
     );
   const bareSpeed = (kn: number | null): string =>
     kn === null ? DASH : number(shownSpeed(kn, unit), UNIT_DECIMALS[unit]);
+  const speed = (kn: number | null): string =>
+    kn === null ? DASH : `${bareSpeed(kn)} ${unitName}`;
   const bareRange = (minKn: number, maxKn: number): string =>
     [...new Set([bareSpeed(minKn), bareSpeed(maxKn)])].join('–');
   const bareThreshold = (kn: number): string =>
@@ -51,7 +55,8 @@ export function createNumberFormat(t: Translate, language: Language, unit: Unit)
     bareSpeed,
     bareRange,
     bareThreshold,
-    speed: (kn) => (kn === null ? DASH : `${bareSpeed(kn)} ${unitName}`),
+    speed,
+    level: (kn) => (unit === 'bft' ? `${speed(kn)} (${kn} ${t('units.kn')})` : speed(kn)),
     range: (minKn, maxKn) => `${bareRange(minKn, maxKn)} ${unitName}`,
     threshold: (kn) => `${bareThreshold(kn)} ${unitName}`,
     // A difference of speeds has no Beaufort force.

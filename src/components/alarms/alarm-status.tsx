@@ -39,6 +39,9 @@ function Outlook({ alarm }: { alarm: Alarm }): ReactNode {
   const outlook = alarmOutlook(alarm, forecasts, now);
   if (modelFault === 'missing')
     return <Foot tint="yellowTint" icon="warning" lead={t('alarms.status.modelMissing')} />;
+  if (modelFault === 'noGusts' && alarm.maxGustKn !== null) {
+    return <Foot tint="yellowTint" icon="warning" lead={t('editor.problems.modelHasNoGusts')} />;
+  }
   if (!outlook) return <Foot icon="bell" lead={t('alarms.status.watching')} />;
   return (
     <Foot

@@ -116,7 +116,8 @@ const useStyles = themedStyles((palette) => ({
   night: { backgroundColor: palette.night },
   now: { borderLeftColor: palette.ink },
   time: { width: '19%' },
-  wind: { ...cell, width: '38%' },
+  // Not a row: there Yoga would measure the bar's percentage against the whole table.
+  wind: { width: '38%', alignItems: 'flex-start', justifyContent: 'center' },
   gust: { ...cell, width: '20%', justifyContent: 'flex-end' },
   from: { ...cell, width: '23%', justifyContent: 'flex-end' },
   bar: {

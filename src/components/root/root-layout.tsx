@@ -26,7 +26,8 @@ export function RootLayout(): ReactNode {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>
-      <Stack screenOptions={{ headerShown: false, animation }} />
+      {/* iOS would otherwise take a drag on a chart or a panorama for a swipe back. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }} />
       <Upkeep />
     </ThemeProvider>
   );

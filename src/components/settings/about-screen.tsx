@@ -60,11 +60,11 @@ export function AboutScreen(): ReactNode {
   const gustLevels = [
     {
       gustKn: STRONG_GUST_KN,
-      text: t('about.strongGusts', { speed: format.speed(STRONG_GUST_KN) }),
+      text: t('about.strongGusts', { speed: format.level(STRONG_GUST_KN) }),
     },
     {
       gustKn: STORM_GUST_KN + 1,
-      text: t('about.stormGusts', { speed: format.speed(STORM_GUST_KN) }),
+      text: t('about.stormGusts', { speed: format.level(STORM_GUST_KN) }),
     },
   ];
   return (
@@ -85,7 +85,7 @@ export function AboutScreen(): ReactNode {
           ))}
         </Topic>
         <Topic title={t('about.coloursTitle')}>
-          <Text>{unbroken(t('about.colours', { speed: format.speed(USABLE_WIND_KN) }))}</Text>
+          <Text>{unbroken(t('about.colours', { speed: format.level(USABLE_WIND_KN) }))}</Text>
           <BandLegend />
         </Topic>
         <Topic title={t('agreement.title')}>

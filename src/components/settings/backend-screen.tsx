@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useAddressForm } from '@/hooks/use-address-form';
 import { useGoBack } from '@/hooks/use-go-back';
@@ -15,12 +15,9 @@ import { FieldError, TextField } from '../ui/text-field';
 export function BackendScreen(): ReactNode {
   const { t } = useLocale();
   const hasOwnAddress = useSetting('backendAddress') !== null;
-  const { text, type, isChecking, isSaved, error, check, saveAnyway, reset } = useAddressForm();
-  const leave = useEffectEvent(useGoBack('/settings'));
-
-  useEffect(() => {
-    if (isSaved) leave();
-  }, [isSaved]);
+  const { text, type, isChecking, problem, check, saveAnyway, reset } = useAddressForm(
+    useGoBack('/settings'),
+  );
 
   return (
     <Screen title={t('backend.title')} parent="/settings">
@@ -39,7 +36,7 @@ export function BackendScreen(): ReactNode {
         <Section title={t('backend.field')}>
           <TextField
             label={t('backend.title')}
-            isInvalid={error !== undefined}
+            isInvalid={problem !== undefined}
             inputMode="url"
             placeholder={t('backend.example')}
             readOnly={isChecking}
@@ -47,7 +44,7 @@ export function BackendScreen(): ReactNode {
             onChangeText={type}
             onSubmitEditing={check}
           />
-          <FieldError message={error} />
+          <FieldError message={problem} />
         </Section>
         {saveAnyway && (
           <Button look="outline" label={t('backend.saveAnyway')} onPress={saveAnyway} />

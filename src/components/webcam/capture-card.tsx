@@ -10,6 +10,7 @@ import { useLocale } from '@/hooks/use-locale';
 import { useLakeForecast } from '@/hooks/weather/use-lake-forecast';
 import { useCapture } from '@/hooks/webcam/use-capture';
 import { listed } from '@/i18n/text';
+import { spokenWind } from '@/i18n/wind-phrases';
 import { INKS } from '@/theme/colors';
 import { SPACE } from '@/theme/metrics';
 
@@ -21,14 +22,21 @@ import { GustSymbol } from '../wind/gust-symbol';
 import { WindArrow } from '../wind/wind-arrow';
 
 function ForecastLine({ lakeId, time }: { lakeId: LakeId; time: number }): ReactNode {
-  const { t, format } = useLocale();
+  const locale = useLocale();
+  const { t, format } = locale;
   const point = pointAt(useLakeForecast(lakeId).points, time);
   if (!point) return null;
   const gustKn = knownGust(point);
+  const title = t('webcam.forecastFor', { time: format.clock(point.time) });
   return (
-    <CardFoot accessible style={layout.apart}>
+    <CardFoot
+      accessible
+      role="group"
+      aria-label={listed(title, spokenWind(locale, point, 'words'))}
+      style={layout.apart}
+    >
       <Text variant="caption" tone="muted">
-        {t('webcam.forecastFor', { time: format.clock(point.time) })}
+        {title}
       </Text>
       <View style={layout.tightRow}>
         <Text strong tight variant="caption">

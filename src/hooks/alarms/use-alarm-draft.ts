@@ -12,7 +12,7 @@ import { alarmOutlook, type AlarmOutlook } from '@/domain/alarm-outlook';
 import type { LakeId } from '@/domain/lakes';
 import { resolveModel } from '@/domain/models';
 import type { Locale } from '@/i18n/locale';
-import { needsPro, withRule } from '@/stores/alarms/alarm-book';
+import { needsPro, withoutAlarm, withRule } from '@/stores/alarms/alarm-book';
 import { alarmsStore } from '@/stores/alarms/alarms';
 
 import { useCurrentHour } from '../use-clock';
@@ -74,6 +74,8 @@ export function useAlarmDraft(saved: Alarm | null, lakeId: LakeId): AlarmEditing
   async function save(checked: AlarmRule): Promise<boolean> {
     const isStored = await alarmsStore.change(withRule({ ...checked, id, needsPro: isProRule }));
     if (isStored) await askPermission();
+    // The draft stays in the editor, and must not be stored later if it is discarded.
+    else await alarmsStore.change(saved ? withRule(saved) : withoutAlarm(id));
     return isStored;
   }
 

@@ -27,7 +27,8 @@ export function useNotifications(): void {
         onReceived: noteFiring,
         onOpened(message) {
           const lakeId = noteFiring(message);
-          router.navigate(lakeId ? `/lake/${lakeId}` : '/');
+          if (lakeId) router.navigate(`/lake/${lakeId}`);
+          else router.dismissTo('/');
         },
         onToken(token) {
           // This fires for every fetch of the token, the sync's own included.

@@ -36,8 +36,10 @@ export function usePicture(lakeId: LakeId, webcam: Webcam, reloadedAt = 0): Pict
   const [failedKeys, setFailedKeys] = useState<string[]>([]);
   const [renewedKey, setRenewedKey] = useState<string | null>(null);
 
+  // What failed offline gets another try once the network is back.
+  const attemptAt = (picture: Picture): string => [pictureKey(picture), isOffline].join(' ');
   const isLoadable = (picture: Picture): boolean =>
-    isWebAddress(picture.imageUrl) && !failedKeys.includes(pictureKey(picture));
+    isWebAddress(picture.imageUrl) && !failedKeys.includes(attemptAt(picture));
   const wanted = wantedPicture({ camera, webcam, listedAt, reloadedAt }, seen);
   // With nothing on screen, the picture seen last may still be in the device's cache.
   const best = (seen && !shown ? [wanted, seen] : [wanted]).find((picture) => isLoadable(picture));
@@ -47,7 +49,7 @@ export function usePicture(lakeId: LakeId, webcam: Webcam, reloadedAt = 0): Pict
 
   function onError(picture: Picture): void {
     // Only the wanted picture and the one seen last are ever tried.
-    setFailedKeys((keys) => [...keys.slice(-1), pictureKey(picture)]);
+    setFailedKeys((keys) => [...keys.slice(-1), attemptAt(picture)]);
     if (picture === seen) setSeenPicture(camera, null);
   }
 
@@ -73,7 +75,7 @@ export function usePicture(lakeId: LakeId, webcam: Webcam, reloadedAt = 0): Pict
     incoming: needsRenewal ? null : loading,
     isLoading: loading !== null,
     // Offline, the last picture is what is expected, and the "as of" stamp explains it.
-    isUnavailable: !isLoadable(wanted) && !loading && !(isOffline && shown),
+    isUnavailable: !isLoadable(wanted) && !(isOffline && (shown ?? loading)),
     onError,
     onLoad(picture, aspect) {
       setShown({ ...picture, aspect });

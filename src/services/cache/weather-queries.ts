@@ -1,5 +1,4 @@
 import { queryOptions, skipToken, type UseQueryOptions } from '@tanstack/react-query';
-import pLimit, { type LimitFunction } from 'p-limit';
 
 import type { ForecastPoint } from '@/domain/forecast';
 import { MINUTE } from '@/domain/lake-time';
@@ -8,6 +7,8 @@ import type { ForecastModel } from '@/domain/models';
 import type { WaterTemp } from '@/domain/water';
 import type { Webcam } from '@/domain/webcam';
 
+import { dropWaitingForecasts, queueForecast } from './forecast-queue';
+import { failureKind } from '../backend/backend-error';
 import { getForecast, getModels, getWaterTemp, getWebcams } from '../backend/weather-api';
 
 export type Topic = 'models' | 'forecast' | 'water' | 'webcams';
@@ -29,14 +30,6 @@ export const FRESH_FOR: Record<Topic, number> = {
   webcams: 10 * MINUTE,
 };
 
-// Queued here, a request does not use up its ten seconds waiting for one of the few connections.
-const FORECASTS_AT_ONCE = 2;
-const forecastQueues: Record<LakeId, LimitFunction> = {
-  biel: pLimit(FORECASTS_AT_ONCE),
-  neuchatel: pLimit(FORECASTS_AT_ONCE),
-  murten: pLimit(FORECASTS_AT_ONCE),
-};
-
 export function requestOf({ queryKey }: { queryKey: readonly unknown[] }): WeatherRequest {
   return queryKey[0] as WeatherRequest;
 }
@@ -54,7 +47,12 @@ function weatherQuery<Data>(
 }
 
 export function modelsQuery(address: string | null, lakeId: LakeId): WeatherQuery<ForecastModel[]> {
-  return weatherQuery({ address, topic: 'models', lakeId }, (at) => getModels(at, lakeId));
+  return weatherQuery({ address, topic: 'models', lakeId }, (at) =>
+    getModels(at, lakeId).catch((error: unknown) => {
+      if (failureKind(error) === 'unreachable') dropWaitingForecasts(lakeId);
+      throw error;
+    }),
+  );
 }
 
 export function forecastQuery(
@@ -63,11 +61,7 @@ export function forecastQuery(
   modelId: string,
 ): WeatherQuery<ForecastPoint[]> {
   return weatherQuery({ address, topic: 'forecast', lakeId, modelId }, (at, signal) =>
-    forecastQueues[lakeId](() => {
-      // The model may have been locked, or the address changed, during the wait.
-      if (signal.aborted) throw new Error('The forecast is no longer wanted');
-      return getForecast(at, lakeId, modelId);
-    }),
+    queueForecast(lakeId, signal, () => getForecast(at, lakeId, modelId)),
   );
 }
 

@@ -51,4 +51,4 @@ export function HourButton({ label, first, hour, onChange }: HourButtonProps): R
   );
 }
 
-const styles = StyleSheet.create({ hour: { flexGrow: 1, minWidth: '21%', paddingHorizontal: 0 } });
+const styles = StyleSheet.create({ hour: { flexGrow: 1, width: '21%', paddingHorizontal: 0 } });
