@@ -77,5 +77,10 @@ module.exports = defineConfig(
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['src/i18n/{de,en,fr}.ts', ...TESTS], rules: { 'max-lines': 'off' } },
+  // Tests type addresses that the app must refuse.
+  { files: TESTS, rules: { 'sonarjs/no-clear-text-protocols': 'off' } },
+  // These use the test runner to make pictures and figures.
+  { files: ['e2e/{bench,screenshots}/**'], rules: { 'sonarjs/assertions-in-tests': 'off' } },
+  { files: ['src/i18n/plural-rules.ts'], rules: { 'unicorn/no-empty-file': 'off' } },
   prettier,
 );

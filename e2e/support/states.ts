@@ -112,7 +112,7 @@ export const STATES = {
     controls: { weather: 'storm' },
     async act(app, words) {
       await app.radio(words.wind.gusts).click();
-      await scrollTo(app.text('GEM'));
+      await scrollTo(app.text(/^GEM$/));
     },
   },
   'compare-one-model': { route: '/lake/biel/compare', controls: { modelCount: 1 } },

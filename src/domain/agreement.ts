@@ -1,7 +1,7 @@
 import { exact } from './numbers';
 
 /** From best to worst. */
-export const AGREEMENTS = ['agree', 'mixed', 'disagree', 'unknown'] as const;
+const AGREEMENTS = ['agree', 'mixed', 'disagree', 'unknown'] as const;
 
 export type Agreement = (typeof AGREEMENTS)[number];
 

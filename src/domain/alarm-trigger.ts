@@ -50,7 +50,7 @@ export function firstMatch(
 }
 
 /** The hour of the day from which an alarm may ring. */
-export function earliestRingHour({ startHour }: AlarmRule): number {
+function earliestRingHour({ startHour }: AlarmRule): number {
   return Math.min(WAKING_HOUR, startHour);
 }
 

@@ -44,7 +44,7 @@ export const ALARM_STATES = [
 
 export type AlarmState = (typeof ALARM_STATES)[number];
 
-export interface AlarmConditions {
+interface AlarmConditions {
   mayNotify: boolean;
   isPro: boolean;
   now: number;

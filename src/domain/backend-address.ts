@@ -1,6 +1,6 @@
-export type AddressProblem = 'empty' | 'malformed' | 'scheme' | 'insecure' | 'extras';
+type AddressProblem = 'empty' | 'malformed' | 'scheme' | 'insecure' | 'extras';
 
-export type AddressResult = { address: string } | { problem: AddressProblem };
+type AddressResult = { address: string } | { problem: AddressProblem };
 
 export function isLoopback(hostname: string): boolean {
   return /^(?:localhost|\[::1\]|127(?:\.\d{1,3}){3})$/.test(hostname);

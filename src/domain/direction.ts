@@ -1,8 +1,8 @@
 import { exact } from './numbers';
 
-export const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 /** Clockwise from `from` to `to`, both included. It may wrap past north. */
 export interface Sector {
@@ -12,7 +12,7 @@ export interface Sector {
 
 export const LOCAL_WINDS = ['bise', 'westerly', 'joran'] as const;
 
-export type LocalWind = (typeof LOCAL_WINDS)[number];
+type LocalWind = (typeof LOCAL_WINDS)[number];
 
 export const LOCAL_WIND_SECTORS: Record<LocalWind, Sector> = {
   bise: { from: 20, to: 90 },

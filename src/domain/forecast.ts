@@ -1,5 +1,4 @@
 import { daysFromToday, HOUR, hourStart } from './lake-time';
-import { range } from './numbers';
 
 /** One model's wind for one hour. Instants are milliseconds since 1970 throughout the app. */
 export interface ForecastPoint {

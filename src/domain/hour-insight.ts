@@ -4,7 +4,7 @@ import { angleBetween } from './direction';
 import { exact } from './numbers';
 import { isUsable } from './wind-strength';
 
-export interface Outlier {
+interface Outlier {
   /** The model's place among the compared ones. */
   index: number;
   windKn: number;

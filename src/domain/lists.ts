@@ -1,4 +1,4 @@
-export interface Run<Item, Key> {
+interface Run<Item, Key> {
   key: Key;
   /** Where the run starts in the list that it came from. */
   start: number;

@@ -3,7 +3,7 @@ import { getTimes } from 'suncalc';
 import { DAY, HOUR, lakeHour } from './lake-time';
 import { LAKE_POSITIONS, type LakeId } from './lakes';
 
-export interface SunTimes {
+interface SunTimes {
   sunrise: number;
   sunset: number;
 }

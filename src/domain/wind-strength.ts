@@ -12,7 +12,7 @@ export const USABLE_WIND_KN = 11;
 export const STRONG_GUST_KN = 25;
 export const STORM_GUST_KN = 33;
 
-export type GustLevel = 'strong' | 'storm';
+type GustLevel = 'strong' | 'storm';
 
 /** The force of the number as shown, so that one number never has two colours or names. */
 export function shownForce(kn: number, unit: Unit): number {

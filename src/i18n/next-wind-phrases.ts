@@ -8,7 +8,7 @@ import type { Locale } from './locale';
 import { capitalised, listed, spaced } from './text';
 import { reachSentence } from './wind-phrases';
 
-export interface NextWindPhrases {
+interface NextWindPhrases {
   /** Lake detail's card. */
   label: string;
   headline: string;

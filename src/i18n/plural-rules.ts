@@ -1,1 +1,1 @@
-// eslint-disable-next-line unicorn/no-empty-file -- only Hermes lacks Intl.PluralRules
+// Browsers have Intl.PluralRules. Hermes lacks it, so the native sibling brings it.

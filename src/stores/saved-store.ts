@@ -4,7 +4,7 @@ import type { SavedDocument } from '@/services/storage/saved-document';
 
 export type StorageProblem = 'unreadable' | 'keptAside' | 'unsaved';
 
-export interface SavedState<Data> {
+interface SavedState<Data> {
   data: Data;
   /** False until storage has been read. Until then `data` holds only defaults. */
   isLoaded: boolean;

@@ -12,7 +12,7 @@ export const SCENE = {
 };
 
 /** A lake's far shore, as one path for each ink. */
-export interface Shore {
+interface Shore {
   /** The skylines, left open so that they can be continued on wide screens. */
   ridge: string;
   hill: string;

@@ -10,7 +10,7 @@ const LIFTED_DEG = 2;
 const HANGING_DEG = 84;
 const DROOP_PER_STRIPE_DEG = 32;
 
-export interface WindsockShape {
+interface WindsockShape {
   bridle: string;
   /** From the mouth to the tail. */
   stripes: string[];

@@ -5,8 +5,8 @@ import { View, type StyleProp, type ViewProps, type ViewStyle } from 'react-nati
 import { KEYLINE, RADIUS, SPACE } from '@/theme/metrics';
 import { printed, SchemeContext, themedStyles } from '@/theme/theme';
 
-import { layout } from './layout';
 import { Infographic } from './infographic';
+import { layout } from './layout';
 
 interface CardProps {
   /** Makes the whole card one link, which screen readers call by this label. */

@@ -18,7 +18,6 @@ import info from 'lucide-react-native/icons/info';
 import layers from 'lucide-react-native/icons/layers';
 import lock from 'lucide-react-native/icons/lock';
 import minus from 'lucide-react-native/icons/minus';
-import storm from 'lucide-react-native/icons/octagon-alert';
 import plus from 'lucide-react-native/icons/plus';
 import refresh from 'lucide-react-native/icons/rotate-cw';
 import settings from 'lucide-react-native/icons/settings';
@@ -56,7 +55,6 @@ const ICONS = {
   refresh,
   right,
   settings,
-  storm,
   sunrise,
   sunset,
   trash,

@@ -6,9 +6,9 @@ import { TIGHT_TEXT_SCALE } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 import { TYPE, type TextVariant } from '@/theme/type';
 
-export type Tone = 'ink' | 'muted' | 'onInk' | 'danger' | 'black' | 'paper';
+type Tone = 'ink' | 'muted' | 'onInk' | 'danger' | 'black' | 'paper';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
   strong?: boolean;

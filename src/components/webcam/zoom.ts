@@ -1,6 +1,6 @@
 import { clamp } from '@/domain/numbers';
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }

@@ -73,10 +73,13 @@ export function useAlarmDraft(saved: Alarm | null, lakeId: LakeId): AlarmEditing
 
   async function save(checked: AlarmRule): Promise<boolean> {
     const isStored = await alarmsStore.change(withRule({ ...checked, id, needsPro: isProRule }));
-    if (isStored) await askPermission();
-    // The draft stays in the editor, and must not be stored later if it is discarded.
-    else await alarmsStore.change(saved ? withRule(saved) : withoutAlarm(id));
-    return isStored;
+    if (!isStored) {
+      // The draft stays in the editor, and must not be stored later if it is discarded.
+      await alarmsStore.change(saved ? withRule(saved) : withoutAlarm(id));
+      return false;
+    }
+    await askPermission();
+    return true;
   }
 
   return {

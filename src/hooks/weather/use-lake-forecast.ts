@@ -6,7 +6,7 @@ import { useSetting } from '../use-settings';
 import { useForecasts, useLakeModels } from './use-lake-data';
 import { useObstacle, type Obstacle } from './use-obstacle';
 
-export interface LakeForecast {
+interface LakeForecast {
   model: ForecastModel | null;
   /** The wanted model is locked or missing here, and `model` takes its place. */
   isSubstitute: boolean;

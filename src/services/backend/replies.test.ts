@@ -29,7 +29,7 @@ const read = (reply) => readForecast(reply, 'biel', 'a');
 
 it('takes unknown fields, unsorted and repeated hours, and any offset', () => {
   const reply = [
-    { ...point, time: '2025-06-01T15:00:00+02:00', windKn: 0, extra: 1 },
+    { ...point, time: '2025-06-01T15:00:00+02:00', windKn: 0, modelId: ' A', extra: 1 },
     point,
     { ...point, time: '2025-06-01T17:30+0530' },
   ];

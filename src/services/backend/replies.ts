@@ -72,10 +72,14 @@ function atLeastOne<Value>(records: Value[]): Value[] {
   return records;
 }
 
+function echoes(id: string | null, requested: string): boolean {
+  return id === null || id.trim().toLowerCase() === requested.trim().toLowerCase();
+}
+
 /** One point an hour, in order. An hour without a speed is left out, as a gap. */
 export function readForecast(reply: unknown, lakeId: LakeId, modelId: string): ForecastPoint[] {
   const records = readList(reply, point, MAX_POINTS)
-    .filter((each) => (each.lakeId ?? lakeId) === lakeId && (each.modelId ?? modelId) === modelId)
+    .filter((each) => echoes(each.lakeId, lakeId) && echoes(each.modelId, modelId))
     .sort((a, b) => b.time - a.time);
 
   // Latest first, so that the record nearest to the start of its hour is the one that stays.

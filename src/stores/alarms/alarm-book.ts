@@ -4,7 +4,7 @@ import type { ForecastModel } from '@/domain/models';
 import type { AlarmBook, BackendCopy } from '@/services/storage/alarms-format';
 
 /** The changes that can be made to the alarms, each as a pure function. */
-export type BookChange = (book: AlarmBook) => AlarmBook;
+type BookChange = (book: AlarmBook) => AlarmBook;
 
 function withAlarm(id: string, changes: (alarm: Alarm) => Partial<Alarm>): BookChange {
   return (book) => ({

@@ -9,7 +9,7 @@ import { findCopy, withCopy, withFiring, withoutCopy } from './alarm-book';
 import { isSynced, leftoverCopies, wantedCopy, type Delivery } from './backend-copies';
 
 /** Brings the backends in line with the alarms. Whatever fails stays noted for the next call. */
-export type AlarmSync = (delivery: Delivery) => Promise<void>;
+type AlarmSync = (delivery: Delivery) => Promise<void>;
 
 export function createAlarmSync(
   store: SavedStore<AlarmBook>,

@@ -10,9 +10,9 @@ import { spokenComparison } from '@/i18n/comparison-phrases';
 import { themedStyles } from '@/theme/theme';
 
 import type { GridSizes } from './grid-sizes';
+import { Infographic } from '../../ui/infographic';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { Infographic } from '../../ui/infographic';
 import { AgreementMark } from '../../wind/agreement-mark';
 
 export interface HourColumnProps {
