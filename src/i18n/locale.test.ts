@@ -54,7 +54,7 @@ it('tells of wind now, wind later and no wind', () => {
   const later = [...repeat(22, 2), 14, 17];
   expect(told([14, 15], 'summary')).toEqual([
     'Jetzt bis 12:00',
-    'Jusqu’à 12:00',
+    'En cours, jusqu’à 12:00',
     'Now until 12:00',
   ]);
   expect(told(later, 'summary')).toEqual(['Morgen 08–10 Uhr', 'Demain 8–10 h', 'Tomorrow 08–10']);

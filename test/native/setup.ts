@@ -1,4 +1,5 @@
-import 'react-native-gesture-handler/jestSetup';
+// Brings the mocks of gesture-handler, reanimated and worklets, before any test loads those.
+import 'expo-router/testing-library';
 
 import { jest } from '@jest/globals';
 
