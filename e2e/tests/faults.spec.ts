@@ -148,3 +148,20 @@ test('damaged settings are kept aside, and a damaged cache is fetched again', as
   expect(await page.evaluate(() => Object.values(localStorage))).toContain('{"version":1,"da');
   expect(await app.stored('alarms')).toMatchObject({ alarms: THREE });
 });
+
+test('an alarm that cannot be stored stays in the editor, and is not sent', async ({
+  app,
+  page,
+}) => {
+  await breakStorage(page, 'setItem');
+  await app.open('/alarms/new', { controls: { weather: 'calm' } });
+  await app.field('Minimum wind').fill('17');
+  await app.text('No match').waitFor();
+  await app.button('Save alarm').click();
+  await expect(app.text('could not be saved')).toBeVisible();
+  expect(app.calls('PUT')).toEqual([]);
+
+  await mendStorage(page);
+  await app.button('Save alarm').click();
+  await expect(app.link('17 kn or more')).toHaveCount(1);
+});

@@ -164,3 +164,12 @@ test('About names the version, the sources and what leaves the device', async ({
     await expect(app.text(text)).toBeVisible();
   }
 });
+
+test('leaving while an address is checked saves nothing', async ({ app, standIn }) => {
+  await app.open('/settings/backend', { controls: { fault: 'slow', faultOn: '/models' } });
+  await app.field('Backend address').fill(standIn.url);
+  await app.button('Check and save').click();
+  await app.button('Back').click();
+  await app.settle();
+  await expect(app.link('Backend address')).toContainText(BACKEND);
+});

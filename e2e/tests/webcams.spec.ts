@@ -228,3 +228,13 @@ test('a panorama fills the height, and moves by finger, wheel, keys and buttons'
   await app.button('Next webcam').click();
   await expect(page).toHaveURL(/la-neuveville$/);
 });
+
+test('a picture that failed offline loads once the network is back', async ({ app, context }) => {
+  await app.open(IPSACH);
+  await expect(app.text('just now')).toBeVisible();
+  await context.setOffline(true);
+  await app.button('Previous webcam').click();
+  await expect(app.text('Webcam unavailable')).toBeVisible();
+  await context.setOffline(false);
+  await expect(app.text('2 h ago')).toBeVisible();
+});

@@ -151,7 +151,7 @@ export const fr: Words = {
     hourByHour: 'Heure par heure',
     model: 'Modèle',
     chart: 'Vent et rafales heure par heure',
-    now: 'Maintenant',
+    now: 'Maint.',
     run: 'calcul: {{stamp}}, {{age}}',
     ends: '{{model}} s’arrête {{day}} à {{time}}.',
     goesFurther: 'Afficher {{model}}',

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { pointAt } from '@/domain/forecast';
@@ -23,13 +23,14 @@ import { RefreshButton } from '../status/refresh-button';
 
 const EVERYTHING = {};
 const SMALLEST_SCENE = 72;
+const USUAL_CARDS_HEIGHT = 3 * LAKE_CARD_HEIGHT + 2 * SPACE.md;
 
 /** The scene takes what the three cards leave of the screen. */
-function useSceneHeight(): number {
+function useSceneHeight(cardsHeight: number): number {
   const { height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const tabBar = useTabBarHeight();
-  const cards = 3 * (LAKE_CARD_HEIGHT + SPACE.md);
+  const cards = cardsHeight + SPACE.md;
   return clamp(height - top - HEADER_HEIGHT - cards - tabBar, SMALLEST_SCENE, SCENE_HEIGHT);
 }
 
@@ -40,7 +41,8 @@ export function OverviewScreen(): ReactNode {
   const currentHour = useCurrentHour();
   const { points } = useLakeForecast(lakeId);
   const pull = useRefresh(EVERYTHING);
-  const height = useSceneHeight();
+  const [cardsHeight, setCardsHeight] = useState(USUAL_CARDS_HEIGHT);
+  const height = useSceneHeight(cardsHeight);
   const weather = sceneWeather(
     pointAt(points, currentHour)?.windKn,
     isDaylightHour(lakeId, currentHour),
@@ -54,10 +56,19 @@ export function OverviewScreen(): ReactNode {
       stamp={<AsOfStamp of={EVERYTHING} />}
       pull={pull}
     >
-      <NoAddressBanner />
-      {lakeOrder.map((each) => (
-        <LakeCard key={each} lakeId={each} />
-      ))}
+      <View
+        style={styles.cards}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setCardsHeight(Math.max(layout.height, USUAL_CARDS_HEIGHT))
+        }
+      >
+        <NoAddressBanner />
+        {lakeOrder.map((each) => (
+          <LakeCard key={each} lakeId={each} />
+        ))}
+      </View>
     </SceneScreen>
   );
 }
+
+const styles = StyleSheet.create({ cards: { gap: SPACE.md } });

@@ -57,6 +57,7 @@ function ProSettings(): ReactNode {
   const { isBusy, outcome, restore } = usePurchase();
   return (
     <Section title={t('pro.title')}>
+      {outcome && <OutcomeBanner outcome={outcome} />}
       <List>
         <ActionRow href="/pro" label={t(isPro ? 'pro.active' : 'settings.unlock')}>
           <Sticker caps color={INKS.pink} label={t('pro.badge')} />
@@ -65,7 +66,6 @@ function ProSettings(): ReactNode {
           {isBusy && <ActivityIndicator aria-hidden color={ink} />}
         </ActionRow>
       </List>
-      {outcome && <OutcomeBanner outcome={outcome} />}
     </Section>
   );
 }

@@ -7,16 +7,18 @@ export interface Loaded<Data> {
   data: Data | undefined;
   /** Only set when there is nothing saved to show instead. */
   failure: FailureKind | null;
+  isFetching: boolean;
 }
 
 export function toLoaded<Data>({
   data,
   error,
   errorUpdateCount,
+  isFetching,
 }: UseQueryResult<Data>): Loaded<Data> {
   // The count outlasts a retry, so a failed screen does not fall back to its skeleton each minute.
   const hasFailed = data === undefined && errorUpdateCount > 0;
-  return { data, failure: hasFailed ? failureKind(error) : null };
+  return { data, failure: hasFailed ? failureKind(error) : null, isFetching };
 }
 
 export function isAwaited({ data, failure }: Loaded<unknown>): boolean {

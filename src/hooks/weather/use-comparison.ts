@@ -1,4 +1,3 @@
-import { useIsFetching } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { compareForecasts, type ComparedHour } from '@/domain/comparison';
@@ -34,7 +33,7 @@ export function useComparison(lakeId: LakeId): Comparison {
   const { data: models } = useLakeModels(lakeId);
   const forecasts = useForecasts(lakeId, comparedModels(models ?? [], switchedOffIds, isPro));
   const obstacle = useObstacle(lakeId, forecasts);
-  const isSettled = useIsFetching({ queryKey: [{ topic: 'forecast', lakeId }] }) === 0;
+  const isSettled = !forecasts.some(({ isFetching }) => isFetching);
 
   const hours = compareForecasts(
     forecasts.map(({ data }) => data ?? []),

@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
 import { useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
@@ -25,7 +24,14 @@ export function useRefresh(filter: RequestFilter): Refresh {
 }
 
 function subscribeToCache(onChange: () => void): () => void {
-  return queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange));
+  // A screen that opens adds dozens of observers at once, and one look covers them all.
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return queryClient.getQueryCache().subscribe(() => {
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      onChange();
+    });
+  });
 }
 
 /** The time for the "as of" stamp, or null while everything on screen is current. */

@@ -53,6 +53,7 @@ export function useForecasts(lakeId: LakeId, models: readonly ForecastModel[]): 
     model,
     data: undefined,
     failure: null,
+    isFetching: false,
     ...forecasts[index],
   }));
 }
