@@ -31,6 +31,7 @@ for (const { name, setup, replies, agreement } of RECORDINGS) {
       await app.open(`/lake/${lakeId}`, setup);
       for (const model of replies[`/models?lakeId=${lakeId}`]) {
         await app.radio(model.name).click();
+        await expect(app.radio(model.name)).toBeChecked();
         const points = replies[`/forecast?lakeId=${lakeId}&modelId=${model.id}`];
         await expect
           .poll(() => page.getByRole('cell').allTextContents())
