@@ -64,7 +64,7 @@ it('tells of wind now, wind later and no wind', () => {
     'Westerly, 14–17 kn with gusts to 22 kn. 2 of 3 models reach 11 kn.',
   ]);
   expect(told([...repeat(48, 2), 8], 'summary')).toEqual([
-    'Tagsüber schwach, am Samstag bis 8 kn',
+    'Tagsüber höchstens 8 kn (am Samstag)',
     'Faible en journée, au plus 8 kn samedi',
     'Light by day, at most 8 kn on Saturday',
   ]);
