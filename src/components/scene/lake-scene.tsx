@@ -9,7 +9,7 @@ import { SCENE_COLORS } from '@/theme/scene-colors';
 import { Boat } from './boat';
 import { Land } from './land';
 import { PEN } from './pen';
-import type { SceneWeather } from './scene-weather';
+import { isNight, type SceneWeather } from './scene-weather';
 import { SCENE } from './shores';
 import { Sky } from './sky';
 import { Swaying } from './swaying';
@@ -48,7 +48,7 @@ export function LakeScene({
   height = SCENE_HEIGHT,
 }: LakeSceneProps): ReactNode {
   const { width } = useWindowDimensions();
-  const colors = SCENE_COLORS[mood === 'night' || mood === 'nightStorm' ? 'night' : 'day'];
+  const colors = SCENE_COLORS[isNight(mood) ? 'night' : 'day'];
 
   const scale = Math.min(height / SCENE_HEIGHT, width / SCENE.width);
   const margin = (width / scale - SCENE.width) / 2;

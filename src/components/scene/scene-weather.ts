@@ -12,6 +12,10 @@ export interface SceneWeather {
 
 export const WHITECAPS_FROM_FORCE = 4;
 
+export function isNight(mood: Mood): boolean {
+  return mood === 'night' || mood === 'nightStorm';
+}
+
 /** Without a forecast the scene has a plain sky and a limp sock. */
 export function sceneWeather(exactKn: number | undefined, isDaylight: boolean): SceneWeather {
   const windKn = shownSpeed(exactKn ?? 0, 'kn');

@@ -12,7 +12,7 @@ import { alarmOutlook, type AlarmOutlook } from '@/domain/alarm-outlook';
 import type { LakeId } from '@/domain/lakes';
 import { resolveModel } from '@/domain/models';
 import type { Locale } from '@/i18n/locale';
-import { needsPro, withoutAlarm, withRule } from '@/stores/alarms/alarm-book';
+import { needsPro, withRule } from '@/stores/alarms/alarm-book';
 import { alarmsStore } from '@/stores/alarms/alarms';
 
 import { useCurrentHour } from '../use-clock';
@@ -72,10 +72,11 @@ export function useAlarmDraft(saved: Alarm | null, lakeId: LakeId): AlarmEditing
     (modelId !== null && (needsPro(modelId, allModels) ?? saved?.needsPro)) === true;
 
   async function save(checked: AlarmRule): Promise<boolean> {
+    const { alarms } = alarmsStore.getState().data;
     const isStored = await alarmsStore.change(withRule({ ...checked, id, needsPro: isProRule }));
     if (!isStored) {
       // The draft stays in the editor, and must not be stored later if it is discarded.
-      await alarmsStore.change(saved ? withRule(saved) : withoutAlarm(id));
+      await alarmsStore.change((book) => ({ ...book, alarms }));
       return false;
     }
     await askPermission();

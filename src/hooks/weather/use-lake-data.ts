@@ -37,6 +37,7 @@ export function useWebcams(lakeId: LakeId): Loaded<Webcam[]> & { listedAt: numbe
   return { ...toLoaded(result), listedAt: result.dataUpdatedAt };
 }
 
+/** A hook of its own, so that the React Compiler keeps the list's identity between renders. */
 function useOpenModels(models: readonly ForecastModel[]): ForecastModel[] {
   return openModels(models, useSetting('isPro'));
 }

@@ -27,7 +27,7 @@ export interface BackendCopy {
 }
 
 export interface AlarmBook {
-  /** Made with the first alarm. It lives here so that damaged settings cannot orphan alarms. */
+  /** Made with the first token. It lives here so that damaged settings cannot orphan alarms. */
   installId: string | null;
   pushToken: string | null;
   alarms: Alarm[];

@@ -17,7 +17,7 @@ function withAlarm(id: string, changes: (alarm: Alarm) => Partial<Alarm>): BookC
 export function withRule(rule: AlarmRule & Pick<Alarm, 'id' | 'needsPro'>): BookChange {
   return (book) => {
     if (book.alarms.some(({ id }) => id === rule.id)) {
-      return withAlarm(rule.id, () => ({ enabled: true, ...rule }))(book);
+      return withAlarm(rule.id, () => ({ ...rule, enabled: true }))(book);
     }
     if (book.alarms.length >= MAX_ALARMS) return book;
     return {
